@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{core,client,server,dev,test/server}/**/*.test.ts'],
+    globalSetup: 'test/support/requireDatabase.ts',
+    // Files share no module state, and loading the server once per worker halves the run.
+    isolate: false,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
