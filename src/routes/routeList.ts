@@ -1,0 +1,66 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** Who a visit is for and what it is, carried from screen to screen while a patient books. */
+export interface BookingChoices {
+  dentistId: string;
+  visitTypeId?: string;
+  familyMemberId?: string;
+  /** The appointment that the patient asks to move. */
+  replacesId?: string;
+}
+
+/** Visitors get these tabs too, with an invitation to sign in where one is needed. */
+export type PatientTabRoutes = {
+  Search: undefined;
+  Appointments: undefined;
+  Messages: undefined;
+  Settings: undefined;
+};
+
+export type DentistTabRoutes = {
+  Calendar: { date: string } | undefined;
+  Requests: undefined;
+  Messages: undefined;
+  Settings: undefined;
+};
+
+export type RootRoutes = {
+  Welcome: undefined;
+  SignIn: { isNewAccount: boolean } | undefined;
+  CodeEntry: { email: string };
+  RoleChoice: undefined;
+  PatientSetup: undefined;
+  DentistSetup: undefined;
+
+  PatientTabs: NavigatorScreenParams<PatientTabRoutes> | undefined;
+  DentistDetail: { dentistId: string };
+  ChooseTime: BookingChoices;
+  RequestForm: BookingChoices & { startAt: string };
+  PatientAppointment: { appointmentId: string };
+
+  DentistTabs: NavigatorScreenParams<DentistTabRoutes> | undefined;
+  DentistAppointment: { appointmentId: string };
+  NewAppointment: { startAt?: string; patientId?: string } | undefined;
+  Reschedule: { appointmentId: string };
+  BlockTime: { startAt: string } | undefined;
+
+  Chat: { conversationId: string };
+  /** Finds or starts the conversation with that user, then gives way to Chat. */
+  OpenChat: { counterpartId: string };
+  Notifications: undefined;
+
+  EditProfile: undefined;
+  WorkingHours: undefined;
+  VisitTypes: undefined;
+  PracticeOptions: undefined;
+  Family: undefined;
+  Password: undefined;
+  Privacy: undefined;
+  DeleteAccount: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<
+  RootRoutes,
+  Name
+>;
