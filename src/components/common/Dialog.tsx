@@ -1,0 +1,101 @@
+import { palette } from '@molaro/client/palette';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../../styles/measures';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { Overlay } from './Overlay';
+
+interface Props {
+  visible: boolean;
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  closeLabel?: string;
+  onConfirm(): void;
+  onClose(): void;
+  danger?: boolean;
+  busy?: boolean;
+  /** Disables confirming only. */
+  disabled?: boolean;
+  /** Goes between the message and the buttons: a field, or a failure. */
+  children?: ReactNode;
+}
+
+export function Dialog({
+  visible,
+  icon: Icon,
+  title,
+  message,
+  confirmLabel,
+  closeLabel,
+  onConfirm,
+  onClose,
+  danger,
+  busy,
+  disabled,
+  children,
+}: Props) {
+  const { t } = useTranslation();
+  return (
+    <Overlay visible={visible} onClose={onClose} placement="center">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        style={styles.dialog}
+        contentContainerStyle={styles.content}
+      >
+        <View style={[styles.circle, danger && styles.dangerCircle]}>
+          <Icon size={28} color={danger ? palette.danger : palette.action} />
+        </View>
+        <AppText role="heading" variant="heading" colour="heading" centred>
+          {title}
+        </AppText>
+        <AppText variant="small" colour="secondary" centred>
+          {message}
+        </AppText>
+        {children}
+        <ButtonRow>
+          <Button
+            variant="outlined"
+            label={closeLabel ?? t('common.cancel')}
+            onPress={onClose}
+            compact
+          />
+          <Button
+            variant={danger ? 'danger' : 'filled'}
+            label={confirmLabel}
+            onPress={onConfirm}
+            busy={busy}
+            disabled={disabled}
+            compact
+          />
+        </ButtonRow>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    flexGrow: 0,
+    width: '85%',
+    maxWidth: 400,
+    alignSelf: 'center',
+    marginVertical: spacing.large,
+    borderRadius: radii.dialog,
+    backgroundColor: palette.card,
+  },
+  content: { padding: spacing.large, gap: spacing.medium },
+  circle: {
+    alignSelf: 'center',
+    padding: 14,
+    borderRadius: radii.round,
+    backgroundColor: palette.iconTile,
+  },
+  dangerCircle: { backgroundColor: palette.dangerTile },
+});

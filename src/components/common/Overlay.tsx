@@ -1,0 +1,51 @@
+import { palette } from '@molaro/client/palette';
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+interface Props {
+  visible: boolean;
+  onClose(): void;
+  placement: 'center' | 'flex-end';
+  children: ReactNode;
+}
+
+/** The scrim under sheets and dialogs. A tap on it closes, as Android's back button does. */
+export function Overlay({ visible, onClose, placement, children }: Props) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      visible={visible}
+      onRequestClose={() => onClose()}
+      animationType="fade"
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.scrim,
+          { justifyContent: placement, paddingTop: insets.top },
+        ]}
+      >
+        <Pressable
+          aria-hidden
+          onPress={() => onClose()}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: palette.scrim },
+});
