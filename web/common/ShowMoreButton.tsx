@@ -1,0 +1,29 @@
+import { Button, Stack } from '@mantine/core';
+import type { PagedQuery } from '@molaro/client/queries/usePagedQuery';
+import { useTranslation } from 'react-i18next';
+import { FailureAlert } from './FailureAlert';
+
+interface Props {
+  query: PagedQuery<unknown>;
+  label?: string;
+}
+
+export function ShowMoreButton({ query, label }: Props) {
+  const { t } = useTranslation();
+  if (!query.hasNextPage) {
+    return null;
+  }
+  return (
+    <Stack align="center" gap="xs">
+      {query.isFetchNextPageError && <FailureAlert error={query.error} />}
+      <Button
+        variant="outline"
+        size="sm"
+        loading={query.isFetchingNextPage}
+        onClick={() => query.fetchNextPage()}
+      >
+        {label ?? t('common.showMore')}
+      </Button>
+    </Stack>
+  );
+}

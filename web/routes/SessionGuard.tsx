@@ -1,0 +1,42 @@
+import { useUser } from '@molaro/client/state/clientState';
+import type { User } from '@molaro/core/api/accounts';
+import { useState } from 'react';
+import { createPath, Navigate, Outlet, useLocation } from 'react-router';
+import { paths } from './paths';
+
+const homes = {
+  visitor: paths.signIn,
+  newcomer: paths.setup,
+  patient: paths.patientAccount,
+  dentist: paths.calendar,
+};
+
+type Audience = keyof typeof homes;
+
+function audienceOf(user: User | null): Audience {
+  return user ? (user.role ?? 'newcomer') : 'visitor';
+}
+
+/** Shows its routes to one audience and sends everyone else where they belong. */
+export function SessionGuard({ admits }: { admits: Audience }) {
+  const location = useLocation();
+  const audience = audienceOf(useUser());
+  const [arrivedAs] = useState(audience);
+
+  if (audience === admits) {
+    return <Outlet />;
+  }
+
+  // A visitor's page is kept through sign-in and set-up. The page of a dentist who signs out is
+  // not: the next person at the desk starts afresh.
+  const isTurnedAway = admits === 'dentist' && arrivedAs !== 'dentist';
+  const destination: string | undefined = isTurnedAway
+    ? createPath(location)
+    : location.state?.destination;
+
+  return audience === 'dentist' ? (
+    <Navigate to={destination ?? homes.dentist} replace />
+  ) : (
+    <Navigate to={homes[audience]} state={{ destination }} replace />
+  );
+}

@@ -1,0 +1,33 @@
+import { Flex, MantineThemeProvider } from '@mantine/core';
+import { Notifications } from '@mantine/notifications';
+import { useClientSelector } from '@molaro/client/state/clientState';
+import { selectIsSessionKnown } from '@molaro/client/state/sessionSlice';
+import { Suspense, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Outlet } from 'react-router';
+import { useCloseButtonTheme } from '../styles/useCloseButtonTheme';
+import { OfflineBanner } from './OfflineBanner';
+import { PageLoader } from './PageLoader';
+
+/** What surrounds every page, signed in or not. */
+export function RootLayout() {
+  const { language } = useTranslation().i18n;
+  const isSessionKnown = useClientSelector(selectIsSessionKnown);
+  const closeButtonTheme = useCloseButtonTheme();
+
+  useEffect(() => {
+    document.documentElement.lang = language;
+  }, [language]);
+
+  return (
+    <MantineThemeProvider theme={closeButtonTheme}>
+      <Flex direction="column" h="100dvh">
+        <OfflineBanner />
+        <Suspense fallback={<PageLoader />}>
+          {isSessionKnown ? <Outlet /> : <PageLoader />}
+        </Suspense>
+      </Flex>
+      <Notifications position="bottom-center" autoClose={6000} limit={3} />
+    </MantineThemeProvider>
+  );
+}

@@ -1,0 +1,26 @@
+import { Suspense } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Outlet } from 'react-router';
+import { LiveAlerts } from '../notifications/LiveAlerts';
+import { PageLoader } from './PageLoader';
+import classes from './Shell.module.css';
+import { Sidebar } from './Sidebar';
+
+/** The frame around a dentist's pages. */
+export function Shell() {
+  const { t } = useTranslation();
+  return (
+    <div className={classes.shell}>
+      <a href="#content" className={classes.skipLink}>
+        {t('web.skipToContent')}
+      </a>
+      <Sidebar />
+      <main id="content" tabIndex={-1} className={classes.content}>
+        <Suspense fallback={<PageLoader />}>
+          <Outlet />
+        </Suspense>
+      </main>
+      <LiveAlerts />
+    </div>
+  );
+}

@@ -1,0 +1,16 @@
+@import './fonts.css';
+
+body {
+  background: var(--palette-page);
+  overflow-wrap: break-word;
+}
+
+h1,
+h2,
+h3 {
+  color: var(--palette-heading);
+}
+
+.lucide {
+  flex-shrink: 0;
+}
