@@ -27,7 +27,7 @@ export type DentistTabRoutes = {
 
 export type RootRoutes = {
   Welcome: undefined;
-  SignIn: { isNewAccount: boolean } | undefined;
+  SignIn: { isNewAccount?: boolean; next?: PatientDestination } | undefined;
   CodeEntry: { email: string };
   RoleChoice: undefined;
   PatientSetup: undefined;
@@ -35,7 +35,7 @@ export type RootRoutes = {
 
   PatientTabs: NavigatorScreenParams<PatientTabRoutes> | undefined;
   DentistDetail: { dentistId: string };
-  ChooseTime: BookingChoices;
+  ChooseTime: BookingChoices & { date?: string };
   RequestForm: BookingChoices & { startAt: string };
   PatientAppointment: { appointmentId: string };
 
@@ -59,6 +59,11 @@ export type RootRoutes = {
   Privacy: undefined;
   DeleteAccount: undefined;
 };
+
+/** What a visitor can choose, but not open before signing in. */
+export type PatientDestination =
+  | { name: 'RequestForm'; params: RootRoutes['RequestForm'] }
+  | { name: 'OpenChat'; params: RootRoutes['OpenChat'] };
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<
   RootRoutes,
