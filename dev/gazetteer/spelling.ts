@@ -20,11 +20,6 @@ export function spellInRomanian(name: string): string {
   return CORRECTIONS.get(spelled) ?? spelled;
 }
 
-/** As written until 1993: `Tîrgu Jiu`. */
-export function oldSpellingOf(name: string): string {
-  return name.replaceAll('â', 'î');
-}
-
 /** Of two spellings of one name, the one that lost fewer diacritics. */
 export function fullerSpelling(first: string, second: string): string {
   const countDiacritics = (name: string) =>

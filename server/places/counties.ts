@@ -1,4 +1,4 @@
-import { nameKey } from './nameKey';
+import { nameKey, oldSpellingOf } from './nameKey';
 
 /** By number-plate code, which people also write in addresses: `Florești, CJ`. */
 export const COUNTY_NAMES = {
@@ -47,7 +47,10 @@ export const COUNTY_NAMES = {
 };
 
 const codesByKey = new Map(
-  Object.entries(COUNTY_NAMES).map(([code, name]) => [nameKey(name), code]),
+  Object.entries(COUNTY_NAMES).flatMap(([code, name]) => [
+    [nameKey(name), code],
+    [nameKey(oldSpellingOf(name)), code],
+  ]),
 );
 
 export function countyCodeOf(key: string): string | undefined {

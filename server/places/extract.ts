@@ -19,6 +19,10 @@ function readRows(fileName: string): string[] {
     .filter(row => row !== '' && !row.startsWith('#'));
 }
 
+function firstCellOf(row: string): string {
+  return row.slice(0, row.indexOf('\t'));
+}
+
 function keysOf(row: string): string[] {
   return row.slice(row.lastIndexOf('\t') + 1).split(',');
 }
@@ -58,6 +62,7 @@ function parseEntry(row: string): Entry {
 
 // Rows stay text until an address names them, which keeps the start quick and the heap small.
 const placeRows = readRows('places.tsv');
+const placeRowsById = new Map(placeRows.map(row => [firstCellOf(row), row]));
 const placeRowsByKey = indexByKey(placeRows);
 const countryRowsByKey = indexByKey(readRows('countries.tsv'));
 
@@ -71,13 +76,10 @@ export function entriesNamed(key: string): Entry[] {
 }
 
 export function entryWithId(id: string): Entry | undefined {
-  const firstCell = `${id}\t`;
-  return placeRows
-    .filter(row => row.startsWith(firstCell))
-    .map(parseEntry)
-    .find(entry => entry.place.id === id);
+  const row = placeRowsById.get(id);
+  return row === undefined ? undefined : parseEntry(row);
 }
 
 export function countryCodeOf(key: string): string | undefined {
-  return countryRowsByKey.get(key)?.[0]?.split('\t')[0];
+  return countryRowsByKey.get(key)?.map(firstCellOf)[0];
 }

@@ -43,18 +43,25 @@ function likelihood(match: Match): number {
   return isOwnName || entry.isTown ? 2 : 1;
 }
 
+/** A village shares the list with foreign namesakes, as `Roma` does. A town doesn't. */
+function preferRomania(matches: Match[]): Match[] {
+  const atHome = matches.filter(isInRomania);
+  const abroad = matches.filter(match => !isInRomania(match));
+  return atHome.some(match => match.entry.isTown)
+    ? atHome
+    : [...atHome, ...abroad];
+}
+
 /** The localities that fit an address equally well, best first. Empty when none does. */
 export function findPlaces(address: string): Place[] {
   const matches = keepHighest(matchesOf(mentionsOf(address)), agreement);
   // `Bod 12, Brașov` is a house in the village or a street in the city: offer both.
   const houses = matches.filter(match => match.mention.mayBeStreet);
   const others = matches.filter(match => !match.mention.mayBeStreet);
-  const best = [
+  const best = preferRomania([
     ...keepHighest(houses, likelihood),
     ...keepHighest(others, likelihood),
-  ].sort(
-    (first, second) => Number(isInRomania(second)) - Number(isInRomania(first)),
-  );
+  ]);
   const placesById = new Map(
     best.map(({ entry }) => [entry.place.id, entry.place]),
   );

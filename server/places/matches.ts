@@ -75,16 +75,27 @@ function standsAlone(match: Match, mentions: Mention[]): boolean {
   if (mention.mayBeStreet || meansCounty(match, mentions)) {
     return false;
   }
-  if (!isInRomania(match)) {
-    return (
-      !mention.mayBeFragment &&
-      mention.role !== 'village' &&
-      mention.role !== 'commune'
-    );
-  }
   const isDoubtful =
     mention.mayBeFragment || countyCodeOf(mention.key) !== undefined;
-  return entry.isTown || !isDoubtful;
+  const isRural = mention.role === 'village' || mention.role === 'commune';
+  return isInRomania(match)
+    ? entry.isTown || !isDoubtful
+    : !isDoubtful && !isRural;
+}
+
+function entriesFor({ key, mayBeFragment }: Mention): Entry[] {
+  // Other names are often short forms, and those also begin the names of other villages.
+  return entriesNamed(key).filter(
+    entry => !mayBeFragment || entry.isCountySeat || entry.keys[0] === key,
+  );
+}
+
+function isFirstWithKey(
+  mention: Mention,
+  position: number,
+  mentions: Mention[],
+): boolean {
+  return mentions.findIndex(other => other.key === mention.key) === position;
 }
 
 /** Every reading that nothing else in the address speaks against. */
@@ -92,8 +103,9 @@ export function matchesOf(mentions: Mention[]): Match[] {
   const boundaries = mentions.filter(isBoundary);
   return mentions
     .filter(mention => mention.role !== 'county')
+    .filter(isFirstWithKey)
     .flatMap(mention =>
-      entriesNamed(mention.key)
+      entriesFor(mention)
         .filter(entry => boundaries.every(boundary => agrees(entry, boundary)))
         .map(entry => ({
           entry,

@@ -26,6 +26,12 @@ function namesCountySeat(key: string): boolean {
   );
 }
 
+function namesRomanianTown(key: string): boolean {
+  return entriesNamed(key).some(
+    entry => entry.isTown && entry.communeKey === key,
+  );
+}
+
 function looksLikeStreet({ terms, nextWord = '' }: Phrase): boolean {
   const name = terms.join(' ');
   // Villages without street names number their houses as `Bod nr. 12`.
@@ -48,19 +54,27 @@ function mentionsIn(phrase: Phrase, addressHasStreet: boolean): Mention[] {
   });
 }
 
-/** Nothing shows where the street ends in `Strada Lungă Brașov`, so only a county or its seat counts. */
-function mentionsAfterStreetName({ terms, nextWord }: Phrase): Mention[] {
+/** Nothing shows where the street ends in `Strada Lungă Brașov`, so only large places count. */
+function mentionsAfterStreetName({ terms, nextWord = '' }: Phrase): Mention[] {
+  const hasPostcode = POSTCODE.test(nextWord);
+  const hasHouseNumber = kindOf(nextWord) === 'number' && !hasPostcode;
   const names = terms.filter(term => countryCodeOf(term) !== 'RO');
   const streetEnd = names.findLastIndex(
     name => !namesCountySeat(name) && countyCodeOf(name) === undefined,
   );
-  const hasHouseNumber =
-    nextWord !== undefined &&
-    kindOf(nextWord) === 'number' &&
-    !POSTCODE.test(nextWord);
-  return hasHouseNumber || streetEnd === -1
-    ? []
-    : names.slice(streetEnd + 1).map(key => ({ key }));
+  // `Șoseaua București Ploiești` is all street.
+  if (hasHouseNumber || streetEnd === -1) {
+    return [];
+  }
+  const places = names.slice(streetEnd + 1).map(key => ({ key }));
+  const lastTerm = names[streetEnd] ?? '';
+  const mayEndInTown =
+    streetEnd > 0 &&
+    (hasPostcode || places.length > 0) &&
+    namesRomanianTown(lastTerm);
+  return mayEndInTown
+    ? [{ key: lastTerm, mayBeStreet: true }, ...places]
+    : places;
 }
 
 /** The terms that may name a place, in the order typed. Streets and buildings are left out. */

@@ -23,3 +23,8 @@ export function wordsOf(text: string): string[] {
 export function nameKey(name: string): string {
   return wordsOf(name).join(' ');
 }
+
+/** As written until 1993: `Tîrgu Jiu`. */
+export function oldSpellingOf(name: string): string {
+  return name.replaceAll('â', 'î');
+}
