@@ -17,7 +17,8 @@ export function ErrorState({ error, onRetry }: Props) {
     <EmptyState
       role="alert"
       icon={failedWith(error, 'offline') ? WifiOff : TriangleAlert}
-      title={errorText.ofFailure(error)}
+      title={t('common.loadFailed')}
+      hint={errorText.ofFailure(error)}
     >
       <Button variant="outline" onClick={() => onRetry()}>
         {t('common.retry')}

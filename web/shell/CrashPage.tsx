@@ -9,7 +9,7 @@ export function CrashPage() {
     <EmptyState
       role="alert"
       icon={TriangleAlert}
-      title={t('web.crash.title')}
+      title={t('common.crashTitle')}
       hint={t('web.crash.hint')}
     >
       <Button onClick={() => window.location.reload()}>

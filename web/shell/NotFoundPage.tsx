@@ -1,10 +1,8 @@
-import { Button } from '@mantine/core';
 import { Signpost } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import { EmptyState } from '../common/EmptyState';
+import { OpenCalendarButton } from '../common/OpenCalendarButton';
 import { Page } from '../common/Page';
-import { paths } from '../routes/paths';
 
 export function NotFoundPage() {
   const { t } = useTranslation();
@@ -15,9 +13,7 @@ export function NotFoundPage() {
         title={t('web.notFound.title')}
         hint={t('web.notFound.hint')}
       >
-        <Button component={Link} to={paths.calendar}>
-          {t('web.openCalendar')}
-        </Button>
+        <OpenCalendarButton />
       </EmptyState>
     </Page>
   );

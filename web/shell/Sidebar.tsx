@@ -32,35 +32,35 @@ export function Sidebar() {
         <SidebarLink
           to={paths.calendar}
           icon={CalendarDays}
-          label={t('web.pages.calendar')}
+          label={t('common.calendar')}
           count={counters.requests}
         />
         <SidebarLink
           to={paths.messages}
           icon={MessageCircle}
-          label={t('web.pages.messages')}
+          label={t('common.messages')}
           count={counters.messages}
         />
         <SidebarLink
           to={paths.patients}
           icon={Users}
-          label={t('web.pages.patients')}
+          label={t('patients.title')}
         />
         <SidebarLink
           to={paths.statistics}
           icon={ChartColumn}
-          label={t('web.pages.statistics')}
+          label={t('statistics.title')}
         />
         <SidebarLink
           to={paths.notifications}
           icon={Bell}
-          label={t('web.pages.notifications')}
+          label={t('common.notifications')}
           count={counters.notifications}
         />
         <SidebarLink
           to={paths.settings}
           icon={Settings}
-          label={t('web.pages.settings')}
+          label={t('common.settings')}
         />
       </nav>
       <div className={classes.dentist}>
@@ -83,8 +83,15 @@ interface SidebarLinkProps {
 }
 
 function SidebarLink({ to, icon: Icon, label, count = 0 }: SidebarLinkProps) {
+  const { t } = useTranslation();
   return (
-    <NavLink to={to} className={`${classes.link} mantine-focus-auto`}>
+    <NavLink
+      to={to}
+      aria-label={
+        count > 0 ? t('common.withNew', { name: label, count }) : undefined
+      }
+      className={`${classes.link} mantine-focus-auto`}
+    >
       <Icon size={20} />
       {label}
       <span className={classes.count}>

@@ -1,1 +1,51 @@
-export const StatisticsPage = () => null;
+import { useStatistics } from '@molaro/client/queries/statistics';
+import { useNow } from '@molaro/client/useNow';
+import { defaultStatisticsRange } from '@molaro/core/api/statistics';
+import { clinicDateOf } from '@molaro/core/clinicTime';
+import { useTranslation } from 'react-i18next';
+import { Page } from '../common/Page';
+import { PageHeader } from '../common/PageHeader';
+import { QueryView } from '../common/QueryView';
+import { SectionCard } from '../common/SectionCard';
+import { StatusCountList } from '../common/StatusCountList';
+import { useClinicTimezone } from '../common/useClinicTimezone';
+import { useAddressState } from '../routes/useAddressState';
+import { HeadlineFigures } from './HeadlineFigures';
+import { RangePicker } from './RangePicker';
+import { findRangeProblem } from './ranges';
+import classes from './StatisticsPage.module.css';
+import { WeeksCard } from './WeeksCard';
+
+export function StatisticsPage() {
+  const { t } = useTranslation();
+  const today = clinicDateOf(useNow(), useClinicTimezone());
+  const [{ from = '', to = '' }, change] = useAddressState();
+  const range = findRangeProblem({ from, to })
+    ? defaultStatisticsRange(today)
+    : { from, to };
+  const query = useStatistics(range);
+
+  return (
+    <Page title={t('statistics.title')}>
+      <PageHeader title={t('statistics.title')} />
+      <RangePicker
+        today={today}
+        range={range}
+        onChange={chosen => change({ ...chosen })}
+      />
+      <QueryView query={query}>
+        {statistics => (
+          <div className={classes.report} aria-busy={query.isPlaceholderData}>
+            <div className={classes.headlines}>
+              <HeadlineFigures statistics={statistics} />
+            </div>
+            <WeeksCard statistics={statistics} />
+            <SectionCard title={t('statistics.byStatus')}>
+              <StatusCountList counts={statistics.counts} />
+            </SectionCard>
+          </div>
+        )}
+      </QueryView>
+    </Page>
+  );
+}

@@ -92,6 +92,7 @@ export const theme = createTheme({
     },
     Select: mediumSize,
     Switch: mediumSize,
+    Table: { defaultProps: { borderColor: palette.divider } },
     Textarea: mediumSize,
     TextInput: mediumSize,
   },

@@ -1,0 +1,65 @@
+import { Anchor, Group, Stack, Text } from '@mantine/core';
+import { useFormats } from '@molaro/client/formats/useFormats';
+import type { Appointment } from '@molaro/core/api/appointments';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+import { StatusChip } from '../common/StatusChip';
+import { paths } from '../routes/paths';
+import classes from './HistoryEntry.module.css';
+
+export function HistoryEntry({ appointment }: { appointment: Appointment }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { id, startAt, timezone, visitType, reason, dentistNote } = appointment;
+  const ending = endingOf(appointment);
+  const summary = [
+    formats.timeSpan(appointment, timezone),
+    visitType?.name,
+    visitType?.price && formats.price(visitType.price),
+  ];
+
+  return (
+    <Stack component="article" gap={6} className={classes.entry}>
+      <Group justify="space-between" align="flex-start" wrap="nowrap">
+        <div>
+          <Anchor component={Link} to={paths.appointment(id)} fw={600} py="xs">
+            {formats.dayOf(startAt, timezone)}
+          </Anchor>
+          <Text size="sm" c="dimmed">
+            {summary.filter(Boolean).join(' · ')}
+          </Text>
+        </div>
+        <StatusChip status={appointment.status} />
+      </Group>
+      {reason && <Remark label={t('patients.reason')} text={reason} />}
+      {ending && <Remark label={t(ending)} text={appointment.cancelReason} />}
+      {dentistNote && (
+        <div className={classes.note}>
+          <Remark label={t('patients.privateNote')} text={dentistNote} />
+        </div>
+      )}
+    </Stack>
+  );
+}
+
+/** The string that says why a visit did not take place. */
+function endingOf({ replacedById, cancelledBy, cancelReason }: Appointment) {
+  if (replacedById) {
+    return 'patients.moved';
+  }
+  if (cancelledBy) {
+    return `patients.cancelledBy.${cancelledBy}` as const;
+  }
+  return cancelReason ? 'patients.declineNote' : null;
+}
+
+function Remark({ label, text }: { label: string; text: string | null }) {
+  return (
+    <Text size="sm">
+      <Text span inherit c="dimmed">
+        {text ? `${label}: ` : label}
+      </Text>
+      <span className={classes.typed}>{text}</span>
+    </Text>
+  );
+}
