@@ -1,8 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { followChat } from './chat/followChat';
+import { sendOutbox } from './chat/sendOutbox';
 import { ClientContext } from './clientContext';
 import { stayConnected } from './connection/stayConnected';
 import type { Client } from './createClient';
+import { followNotifications } from './notifications/followNotifications';
 import { followAnnouncements } from './queries/followAnnouncements';
 
 interface Props {
@@ -13,6 +16,9 @@ interface Props {
 /** Mount it below the rehydration gate: it compares the saved user with the saved token. */
 export function ClientProvider({ client, children }: Props) {
   useEffect(() => followAnnouncements(client), [client]);
+  useEffect(() => followChat(client), [client]);
+  useEffect(() => followNotifications(client), [client]);
+  useEffect(() => sendOutbox(client), [client]);
   useEffect(() => stayConnected(client), [client]);
 
   return (

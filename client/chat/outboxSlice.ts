@@ -2,37 +2,87 @@ import type { OutgoingMessage } from '@molaro/core/api/chat';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { signedIn, signedOut } from '../state/sessionSlice';
 
-export interface OutboxEntry extends OutgoingMessage {
+/** Who writes, and where. After an expired sign-in, the next user may be someone else. */
+export interface Writer {
   senderId: string;
+  conversationId: string;
+}
+
+export interface OutboxEntry extends OutgoingMessage, Writer {
   /** The code of the server's permanent refusal; null while the message is waiting. */
   refusal: string | null;
 }
 
-export interface OutboxState {
-  entries: OutboxEntry[];
+interface Draft extends Writer {
+  text: string;
 }
 
-const initialState: OutboxState = { entries: [] };
+export interface OutboxState {
+  /** In the order of sending. */
+  entries: OutboxEntry[];
+  drafts: Draft[];
+}
 
+const initialState: OutboxState = { entries: [], drafts: [] };
+
+export function isSameWriter(first: Writer, second: Writer): boolean {
+  return (
+    first.senderId === second.senderId &&
+    first.conversationId === second.conversationId
+  );
+}
+
+/** All that the user has written and the server doesn't have yet. */
 export const outboxSlice = createSlice({
   name: 'outbox',
   initialState,
   reducers: {
-    messageQueued(state, { payload }: PayloadAction<OutboxEntry>) {
-      state.entries.push(payload);
+    draftChanged(state, { payload: draft }: PayloadAction<Draft>) {
+      const others = state.drafts.filter(other => !isSameWriter(other, draft));
+      state.drafts = draft.text ? [...others, draft] : others;
+    },
+    messageQueued(
+      state,
+      { payload: message }: PayloadAction<OutgoingMessage & Writer>,
+    ) {
+      state.entries.push({ ...message, refusal: null });
+      state.drafts = state.drafts.filter(
+        draft => !isSameWriter(draft, message),
+      );
+    },
+    messageRefused(
+      state,
+      { payload }: PayloadAction<{ id: string; code: string }>,
+    ) {
+      const refused = state.entries.find(entry => entry.id === payload.id);
+      if (refused) {
+        refused.refusal = payload.code;
+      }
+    },
+    messageRetried(state, { payload: id }: PayloadAction<string>) {
+      const retried = state.entries.find(entry => entry.id === id);
+      if (retried) {
+        retried.refusal = null;
+      }
     },
     messageRemoved(state, { payload: id }: PayloadAction<string>) {
       state.entries = state.entries.filter(entry => entry.id !== id);
     },
   },
   extraReducers: builder => {
-    builder.addCase(signedOut, state => {
-      state.entries = [];
-    });
+    builder.addCase(signedOut, () => initialState);
     builder.addCase(signedIn, (state, { payload: user }) => {
-      state.entries = state.entries.filter(entry => entry.senderId === user.id);
+      const isTheirs = ({ senderId }: Writer) => senderId === user.id;
+      state.entries = state.entries.filter(isTheirs);
+      state.drafts = state.drafts.filter(isTheirs);
     });
   },
 });
 
-export const { messageQueued, messageRemoved } = outboxSlice.actions;
+export const {
+  draftChanged,
+  messageQueued,
+  messageRefused,
+  messageRetried,
+  messageRemoved,
+} = outboxSlice.actions;
