@@ -7,13 +7,13 @@ export interface BookingChoices {
   visitTypeId?: string;
   familyMemberId?: string;
   /** The appointment that the patient asks to move. */
-  replacesId?: string;
+  replaces?: { id: string; startAt: string; endAt: string };
 }
 
 /** Visitors get these tabs too, with an invitation to sign in where one is needed. */
 export type PatientTabRoutes = {
   Search: undefined;
-  Appointments: undefined;
+  Appointments: { view: 'upcoming' | 'history' } | undefined;
   Messages: undefined;
   Settings: undefined;
 };
@@ -34,7 +34,7 @@ export type RootRoutes = {
   DentistSetup: undefined;
 
   PatientTabs: NavigatorScreenParams<PatientTabRoutes> | undefined;
-  DentistDetail: { dentistId: string };
+  DentistDetail: { dentistId: string; distanceKm?: number };
   ChooseTime: BookingChoices & { date?: string };
   RequestForm: BookingChoices & { startAt: string };
   PatientAppointment: { appointmentId: string };

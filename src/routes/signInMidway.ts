@@ -13,7 +13,10 @@ export function useOpenAsPatient() {
   const user = useUser();
   return (next: PatientDestination) => {
     if (user) {
-      navigation.dispatch(CommonActions.navigate(next.name, next.params));
+      // A form that is already open further back is reused, with what was typed into it.
+      navigation.dispatch(
+        CommonActions.navigate(next.name, next.params, { pop: true }),
+      );
     } else {
       navigation.navigate('SignIn', { next });
     }

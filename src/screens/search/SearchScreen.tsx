@@ -1,5 +1,78 @@
+import { useDentistSearch } from '@molaro/client/queries/dentists';
+import { NEAR_ME_RADIUS_KM } from '@molaro/core/limits';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/common/EmptyState';
+import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
+import { DentistCard } from '../../components/search/DentistCard';
+import { DentistMap } from '../../components/search/DentistMap';
+import { LocationNotice } from '../../components/search/LocationNotice';
+import { SearchBand } from '../../components/search/SearchBand';
+import { SearchField } from '../../components/search/SearchField';
+import { useNearMe, type NearMe } from '../../components/search/useNearMe';
 
 export function SearchScreen() {
-  return <Screen>{null}</Screen>;
+  const [text, setText] = useState('');
+  const [showsMap, setShowsMap] = useState(false);
+  const nearMe = useNearMe();
+  const search = { q: text, ...nearMe.position };
+  const query = useDentistSearch(search);
+  const notice = nearMe.failure && (
+    <LocationNotice failure={nearMe.failure} onRetry={nearMe.turnOn} />
+  );
+
+  return (
+    <Screen>
+      <SearchBand
+        field={
+          <SearchField
+            isSearching={query.isPlaceholderData}
+            onSearch={setText}
+          />
+        }
+        nearMe={nearMe}
+        showsMap={showsMap}
+        onToggleMap={() => setShowsMap(!showsMap)}
+      />
+      {showsMap && query.data?.length ? (
+        <DentistMap
+          query={query}
+          userPosition={nearMe.position}
+          notice={notice}
+          onShowList={() => setShowsMap(false)}
+        />
+      ) : (
+        <PagedList
+          // A new search starts at the top.
+          key={JSON.stringify(search)}
+          query={query}
+          header={notice}
+          renderItem={dentist => <DentistCard dentist={dentist} />}
+          empty={<NoDentists nearMe={nearMe} />}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function NoDentists({ nearMe }: { nearMe: NearMe }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      drawing="search"
+      title={t('booking.noDentists')}
+      hint={
+        nearMe.position
+          ? t('booking.noDentistsNearHint', { kilometres: NEAR_ME_RADIUS_KM })
+          : t('booking.noDentistsHint')
+      }
+      action={
+        nearMe.position && {
+          label: t('booking.searchEverywhere'),
+          onPress: nearMe.turnOff,
+        }
+      }
+    />
+  );
 }

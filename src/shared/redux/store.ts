@@ -1,5 +1,5 @@
 import { clientReducers } from '@molaro/client/state/clientState';
-import { configureStore } from '@reduxjs/toolkit';
+import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import {
   FLUSH,
   PERSIST,
@@ -21,7 +21,7 @@ export function createStore(storage: Storage) {
   };
 
   const store = configureStore({
-    reducer: {
+    reducer: combineReducers({
       ...clientReducers,
       session: persistReducer(
         { ...saving, key: 'session', whitelist: ['user'] },
@@ -36,7 +36,7 @@ export function createStore(storage: Storage) {
         clientReducers.outbox,
       ),
       storage: storageSlice.reducer,
-    },
+    }),
     middleware: defaultMiddleware =>
       defaultMiddleware({
         serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] },
