@@ -21,7 +21,7 @@ export const apiErrors = {
   address_not_found: {
     status: 422,
     message:
-      'We could not find this address. Add the town or village and its county',
+      'We could not find this address. Add the town or commune and its county',
   },
   not_a_slot: { status: 422, message: 'The dentist does not offer this time' },
   time_passed: { status: 422, message: 'This time has passed' },

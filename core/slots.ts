@@ -1,5 +1,6 @@
 import type { WorkingRange } from './api/workingHours';
 import { addMonths, clinicDateOf, instantOf, weekdayOf } from './clinicTime';
+import type { ErrorCode } from './errors';
 import { overlaps, type Interval } from './intervals';
 import { BOOKING_MONTHS_AHEAD } from './limits';
 import { MINUTE } from './time';
@@ -73,4 +74,25 @@ export function firstFreeSlots(
 
 export function lastBookableDate(now: Date, timezone: string): string {
   return addMonths(clinicDateOf(now, timezone), BOOKING_MONTHS_AHEAD);
+}
+
+/** Why a patient may not request this start. It has no objection to exactly the slots on offer. */
+export function objectionToSlot(
+  startAt: Date,
+  search: SlotSearch,
+): ErrorCode | undefined {
+  const { schedule, now, visitMinutes } = search;
+  const date = clinicDateOf(startAt, schedule.timezone);
+  const isThisSlot = (slot: Interval) => slot.start === startAt.getTime();
+
+  if (startAt <= now) {
+    return 'time_passed';
+  }
+  if (date > lastBookableDate(now, schedule.timezone)) {
+    return 'too_far_ahead';
+  }
+  if (!gridSlotsOn(date, schedule, visitMinutes).some(isThisSlot)) {
+    return 'not_a_slot';
+  }
+  return freeSlotsOn(date, search).some(isThisSlot) ? undefined : 'slot_taken';
 }

@@ -1,6 +1,5 @@
 import type { Block, BlockBody, Calendar } from '@molaro/core/api/calendar';
 import type { DateRange } from '@molaro/core/api/dateRange';
-import type { Statistics } from '@molaro/core/api/statistics';
 import type { Http } from '../connection/http';
 
 export function calendarCalls(http: Http) {
@@ -8,7 +7,5 @@ export function calendarCalls(http: Http) {
     get: (range: DateRange) => http.get<Calendar>('/calendar', range),
     block: (body: BlockBody) => http.post<Block>('/blocks', body),
     unblock: (id: string) => http.delete(`/blocks/${id}`),
-    statistics: (range: DateRange) =>
-      http.get<Statistics>('/statistics', range),
   };
 }

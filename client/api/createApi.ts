@@ -8,6 +8,7 @@ import { familyCalls } from './family';
 import { notificationCalls } from './notifications';
 import { offerCalls } from './offers';
 import { patientCalls } from './patients';
+import { statisticsCalls } from './statistics';
 import { visitTypeCalls } from './visitTypes';
 
 export function createApi(http: Http) {
@@ -22,6 +23,7 @@ export function createApi(http: Http) {
     notifications: notificationCalls(http),
     offers: offerCalls(http),
     patients: patientCalls(http),
+    statistics: statisticsCalls(http),
     visitTypes: visitTypeCalls(http),
   };
 }

@@ -1,7 +1,7 @@
 import type { AppointmentStatus } from '../vocabulary';
 import type { Message, OutgoingMessage, ReadRequest } from './chat';
 import type { ErrorReply } from './errorReply';
-import type { Notification, NotificationLink } from './notifications';
+import type { NotificationLink } from './notifications';
 
 // Events arrive at most once and in any order, so clients refetch on every connect.
 // A refused connection's error has an ErrorReply as its `data`.
@@ -35,7 +35,7 @@ export interface Announcements {
   'conversation:read': ReadMark;
   /** Blocked, unblocked, or its other party left. */
   'conversation:changed': { conversationId: string };
-  'notification:new': Notification;
+  'notification:new': NotificationLink & { id: string };
   /** Read on another device; without `id`, several at once. */
   'notification:read': { id?: string };
   /** The profile or the preferences were saved on another device. */
