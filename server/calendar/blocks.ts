@@ -1,0 +1,80 @@
+import type { Block, BlockBody } from '@molaro/core/api/calendar';
+import { intervalOf, isoTimesOf } from '@molaro/core/intervals';
+import {
+  selectAppointments,
+  toAppointment,
+} from '../appointments/appointmentView';
+import { isActive } from '../appointments/conditions';
+import { makeChange } from '../change';
+import type { Context } from '../context';
+import type { Row } from '../db/tables';
+import { withdrawOffersDuring } from '../offers/closeOffers';
+import { offerFreedTime } from '../offers/openings';
+import { notFound, Refusal } from '../Refusal';
+import { during } from './busyTimes';
+import { lockCalendar } from './lockCalendar';
+
+export function toBlock(row: Row<'blocks'>): Block {
+  return { ...row, ...isoTimesOf(intervalOf(row)) };
+}
+
+export function blockTime(
+  context: Context,
+  dentistId: string,
+  body: BlockBody,
+): Promise<Block> {
+  return makeChange(context, async change => {
+    const calendar = await lockCalendar(change, dentistId);
+    const time = intervalOf(body);
+    const dentist = { id: dentistId, role: 'dentist' } as const;
+
+    const inTheWay = await selectAppointments(change.database, dentist)
+      .where(isActive)
+      .where(during(time))
+      .orderBy('startAt')
+      .execute();
+    if (inTheWay.length > 0) {
+      const appointments = inTheWay
+        .map(row => toAppointment(row, dentist))
+        .map(({ id, startAt, endAt, patient }) => ({
+          id,
+          startAt,
+          endAt,
+          patientName: patient.fullName,
+        }));
+      throw new Refusal('slot_taken', { appointments });
+    }
+
+    const block = await change.database
+      .insertInto('blocks')
+      .values({
+        dentistId,
+        startAt: new Date(time.start),
+        endAt: new Date(time.end),
+        note: body.note,
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await withdrawOffersDuring(calendar, time);
+    change.announce([dentistId], 'calendar:changed', { dentistId });
+    return toBlock(block);
+  });
+}
+
+export function removeBlock(
+  context: Context,
+  dentistId: string,
+  id: string,
+): Promise<void> {
+  return makeChange(context, async change => {
+    const calendar = await lockCalendar(change, dentistId);
+    const block = await change.database
+      .deleteFrom('blocks')
+      .where('id', '=', id)
+      .where('dentistId', '=', dentistId)
+      .returningAll()
+      .executeTakeFirstOrThrow(notFound);
+    await offerFreedTime(calendar, [intervalOf(block)]);
+    change.announce([dentistId], 'calendar:changed', { dentistId });
+  });
+}

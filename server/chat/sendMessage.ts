@@ -1,0 +1,123 @@
+import type { Message, OutgoingMessage } from '@molaro/core/api/chat';
+import { addMilliseconds, MINUTE } from '@molaro/core/time';
+import { sql } from 'kysely';
+import type { Party } from '../accounts/caller';
+import { lockAccount } from '../accounts/users';
+import { makeChange, type Change } from '../change';
+import type { Context } from '../context';
+import { queueNotice } from '../notifications/queueNotice';
+import { addRecords } from '../patients/records';
+import { badField, Refusal } from '../Refusal';
+import { lockThread, toMessage, type Thread } from './conversationView';
+
+const MAX_MESSAGES_A_MINUTE = 300;
+
+/** Sending an id again returns the stored message and does nothing more. */
+export function sendMessage(
+  context: Context,
+  sender: Party,
+  outgoing: OutgoingMessage,
+): Promise<Message> {
+  return makeChange(context, async change => {
+    const { database, now } = change;
+    const thread = await lockThread(database, sender, outgoing.conversationId);
+
+    const inserted = await database
+      .insertInto('messages')
+      .values({
+        ...outgoing,
+        senderId: sender.id,
+        sequence: thread.lastSequence + 1,
+        sentAt: now,
+      })
+      .onConflict(conflict => conflict.columns(['senderId', 'id']).doNothing())
+      .returningAll()
+      .returning(recentMessageCount(sender, now))
+      .executeTakeFirst();
+    if (!inserted) {
+      return loadRepeated(change, thread, sender, outgoing.id);
+    }
+    // Checked after the insert, which a refusal undoes, so that a repeat is never refused.
+    refuseClosedThread(thread);
+    if (inserted.recentCount >= MAX_MESSAGES_A_MINUTE) {
+      throw new Refusal('too_often');
+    }
+
+    const message = toMessage(inserted, thread);
+    if (sender.role === 'patient' && message.sequence === 1) {
+      await addRecords(
+        database,
+        thread.dentistId,
+        await lockAccount(database, sender.id),
+      );
+    }
+    await tellRecipient(change, thread, sender, message);
+    return message;
+  });
+}
+
+function recentMessageCount(sender: Party, now: Date) {
+  return sql<number>`(
+    select count(*)::integer from messages as recent
+    where recent.sender_id = ${sender.id} and recent.sent_at > ${addMilliseconds(now, -MINUTE)}
+  )`.as('recentCount');
+}
+
+async function loadRepeated(
+  { database }: Change,
+  thread: Thread,
+  sender: Party,
+  id: string,
+): Promise<Message> {
+  const stored = await database
+    .selectFrom('messages')
+    .selectAll()
+    .where('senderId', '=', sender.id)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  if (stored.conversationId !== thread.id) {
+    throw badField('id', 'invalid');
+  }
+  return toMessage(stored, thread);
+}
+
+function refuseClosedThread(thread: Thread): void {
+  if (!thread.dentistName || !thread.patientName) {
+    throw new Refusal('account_deleted');
+  }
+  if (thread.blockedByDentist || thread.blockedByPatient) {
+    throw new Refusal('conversation_blocked');
+  }
+}
+
+async function tellRecipient(
+  change: Change,
+  thread: Thread,
+  sender: Party,
+  message: Message,
+): Promise<void> {
+  const { id: conversationId, dentistId, patientId } = thread;
+  const isToDentist = sender.role === 'patient';
+  const unread = isToDentist
+    ? { unreadDentist: thread.unreadDentist + 1 }
+    : { unreadPatient: thread.unreadPatient + 1 };
+
+  await change.database
+    .updateTable('conversations')
+    .set({
+      ...unread,
+      lastSequence: message.sequence,
+      lastMessageAt: change.now,
+    })
+    .where('id', '=', conversationId)
+    .execute();
+  change.announce([dentistId, patientId], 'message:new', message);
+  await queueNotice(change, {
+    userId: isToDentist ? dentistId : patientId,
+    dentistId,
+    recordId: patientId,
+    conversationId,
+    alsoBy: 'email',
+    facts: { kind: 'message', sequence: message.sequence },
+  });
+}

@@ -1,0 +1,56 @@
+import type { HeldTime } from '@molaro/core/api/calendar';
+import type { Offer } from '@molaro/core/api/offers';
+import { intervalOf, isoTimesOf, type Interval } from '@molaro/core/intervals';
+import { sql } from 'kysely';
+import { during } from '../calendar/busyTimes';
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import type { Row } from '../db/tables';
+
+/** An offer lapses at its time, even before the job has recorded that. */
+export function selectOpenOffers(database: Database, now: Date) {
+  return database
+    .selectFrom('offers')
+    .selectAll()
+    .where('status', '=', sql.lit('open'))
+    .where('expiresAt', '>', now);
+}
+
+function toOffer(row: Row<'offers'>): Offer {
+  return {
+    id: row.id,
+    appointmentId: row.appointmentId,
+    ...isoTimesOf(intervalOf(row)),
+    expiresAt: row.expiresAt.toISOString(),
+  };
+}
+
+export async function listOffers(
+  { database, clock }: Context,
+  patientId: string,
+): Promise<Offer[]> {
+  const rows = await selectOpenOffers(database, clock.now())
+    .where('patientId', '=', patientId)
+    .orderBy('expiresAt')
+    .execute();
+  return rows.map(toOffer);
+}
+
+export async function listHeldTimes(
+  { database, clock }: Context,
+  dentistId: string,
+  days: Interval,
+): Promise<HeldTime[]> {
+  const rows = await selectOpenOffers(database, clock.now())
+    .select(
+      sql<string>`(
+        select full_name from appointments
+        join patient_records on (patient_records.dentist_id, patient_records.id) = (appointments.dentist_id, record_id)
+        where appointments.id = offers.appointment_id
+      )`.as('patientName'),
+    )
+    .where('dentistId', '=', dentistId)
+    .where(during(days))
+    .execute();
+  return rows.map(row => ({ ...toOffer(row), patientName: row.patientName }));
+}

@@ -1,0 +1,111 @@
+import { intervalOf, type Interval } from '@molaro/core/intervals';
+import { earlierSlotFor, isDaytime } from '@molaro/core/offerRules';
+import type { SlotSearch } from '@molaro/core/slots';
+import { loadAvailability } from '../calendar/busyTimes';
+import type { LockedCalendar } from '../calendar/lockCalendar';
+import type { Row } from '../db/tables';
+import { lapseOffers } from './closeOffers';
+import { makeOffer } from './makeOffer';
+import { loadWaiting, stretchBefore } from './waiting';
+
+// An opening is time that one change set free. Each visit that was waiting then is offered it
+// at most once, so that saying no to a freed week doesn't bring an offer for every slot in it.
+
+/** The appointment that left the time, if one did, is not offered it back. */
+export async function offerFreedTime(
+  calendar: LockedCalendar,
+  freed: Interval[],
+  leftById?: string,
+): Promise<void> {
+  const waiting = (await loadWaiting(calendar)).filter(
+    ({ id }) => id !== leftById,
+  );
+  if (waiting.length === 0 || freed.length === 0) {
+    return;
+  }
+  await calendar.database
+    .insertInto('openings')
+    .values({
+      dentistId: calendar.dentistId,
+      intervals: JSON.stringify(freed),
+      waitingIds: waiting.map(({ id }) => id),
+    })
+    .execute();
+  await passOpeningsOn(calendar);
+}
+
+/** Makes every offer that can be made now, and forgets openings that nobody can use. */
+export async function passOpeningsOn(calendar: LockedCalendar): Promise<void> {
+  const { database, dentistId, now } = calendar;
+  await lapseOffers(calendar);
+  const waiting = await loadWaiting(calendar);
+  if (waiting.length === 0) {
+    await database
+      .deleteFrom('openings')
+      .where('dentistId', '=', dentistId)
+      .execute();
+    return;
+  }
+  if (!isDaytime(now, calendar.timezone)) {
+    return;
+  }
+
+  const availability = await loadAvailability(
+    database,
+    dentistId,
+    stretchBefore(waiting, now),
+    now,
+  );
+  const openings = await database
+    .selectFrom('openings')
+    .selectAll()
+    .where('dentistId', '=', dentistId)
+    .orderBy('id')
+    .execute();
+  for (const opening of openings) {
+    await offerOpening(calendar, opening, waiting, availability);
+  }
+
+  // An open offer may still be declined, which frees its time and its patient for the openings.
+  await database
+    .deleteFrom('openings')
+    .where('dentistId', '=', dentistId)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('offers')
+            .select('id')
+            .where('dentistId', '=', dentistId)
+            .where('status', '=', 'open'),
+        ),
+      ),
+    )
+    .execute();
+}
+
+async function offerOpening(
+  calendar: LockedCalendar,
+  opening: Row<'openings'>,
+  waiting: Row<'appointments'>[],
+  availability: SlotSearch,
+) {
+  let { waitingIds } = opening;
+  for (const appointment of waiting.filter(({ id }) =>
+    opening.waitingIds.includes(id),
+  )) {
+    const slot = earlierSlotFor(
+      intervalOf(appointment),
+      opening.intervals,
+      availability,
+    );
+    if (slot && (await makeOffer(calendar, appointment, slot))) {
+      availability.busy.push(slot);
+      waitingIds = waitingIds.filter(id => id !== appointment.id);
+      await calendar.database
+        .updateTable('openings')
+        .set({ waitingIds })
+        .where('id', '=', opening.id)
+        .execute();
+    }
+  }
+}
