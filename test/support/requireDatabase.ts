@@ -1,0 +1,1 @@
+export { requireDatabaseServer as default } from '../../dev/databases';
