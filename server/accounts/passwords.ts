@@ -22,7 +22,7 @@ const FRESH_CODE_SIGN_IN = 10 * MINUTE;
 const HASH_COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 
 // Keyboards differ in whether ș is one character or two.
-const hashPassword = (password: string) =>
+export const hashPassword = (password: string) =>
   argon2.hash(password.normalize(), HASH_COST);
 
 export async function signInWithPassword(

@@ -1,0 +1,17 @@
+import { createThrowawayDatabase, requireDatabaseServer } from './databases';
+import { buildDevServer } from './devServer';
+
+/** The dev server on a throwaway database and a free port, for screenshots. */
+export async function startDemoServer({ webRoot }: { webRoot?: string } = {}) {
+  await requireDatabaseServer();
+  const database = await createThrowawayDatabase();
+  const server = await buildDevServer(database.url, webRoot);
+  return {
+    url: await server.listen('127.0.0.1', 0),
+    outbox: server.outbox,
+    async stop() {
+      await server.stop();
+      await database.drop();
+    },
+  };
+}
