@@ -2,7 +2,8 @@ import { defineConfig } from '@playwright/test';
 import { chromiumLaunchOptions } from '../../dev/chromium';
 
 export default defineConfig({
-  globalSetup: './support/buildOnce.ts',
+  globalSetup: ['../support/requireDatabase.ts', './support/buildOnce.ts'],
+  tsconfig: './tsconfig.json',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
   workers: 2,

@@ -2,6 +2,7 @@ import { useUser } from '@molaro/client/state/clientState';
 import type { User } from '@molaro/core/api/accounts';
 import { useState } from 'react';
 import { createPath, Navigate, Outlet, useLocation } from 'react-router';
+import { PageLoader } from '../shell/PageLoader';
 import { paths } from './paths';
 
 const homes = {
@@ -34,9 +35,14 @@ export function SessionGuard({ admits }: { admits: Audience }) {
     ? createPath(location)
     : location.state?.destination;
 
-  return audience === 'dentist' ? (
-    <Navigate to={destination ?? homes.dentist} replace />
-  ) : (
-    <Navigate to={homes[audience]} state={{ destination }} replace />
+  return (
+    <>
+      <PageLoader />
+      {audience === 'dentist' ? (
+        <Navigate to={destination ?? homes.dentist} replace />
+      ) : (
+        <Navigate to={homes[audience]} state={{ destination }} replace />
+      )}
+    </>
   );
 }

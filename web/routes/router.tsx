@@ -1,6 +1,7 @@
 import { createBrowserRouter, Navigate, type RouteObject } from 'react-router';
 import { CrashPage } from '../shell/CrashPage';
 import { NotFoundPage } from '../shell/NotFoundPage';
+import { PageLoader } from '../shell/PageLoader';
 import { RootLayout } from '../shell/RootLayout';
 import * as pages from './pages';
 import { paths } from './paths';
@@ -8,40 +9,38 @@ import { SessionGuard } from './SessionGuard';
 
 const dentistRoutes: RouteObject[] = [
   { index: true, element: <Navigate to={paths.calendar} replace /> },
-  { path: paths.calendar, Component: pages.CalendarPage },
+  { path: paths.calendar, lazy: pages.calendar },
   {
     path: paths.conversation(':conversationId?'),
-    Component: pages.MessagesPage,
+    lazy: pages.messages,
   },
-  { path: paths.patients, Component: pages.PatientsPage },
-  { path: paths.patient(':patientId'), Component: pages.PatientPage },
-  { path: paths.statistics, Component: pages.StatisticsPage },
-  { path: paths.notifications, Component: pages.NotificationsPage },
-  { path: `${paths.settings}/:section?`, Component: pages.SettingsPage },
+  { path: paths.patients, lazy: pages.patients },
+  { path: paths.patient(':patientId'), lazy: pages.patient },
+  { path: paths.statistics, lazy: pages.statistics },
+  { path: paths.notifications, lazy: pages.notifications },
+  { path: `${paths.settings}/:section?`, lazy: pages.settings },
   { path: '*', Component: NotFoundPage },
 ];
 
 const routes: RouteObject[] = [
-  { path: paths.privacy, Component: pages.PrivacyPage },
+  { path: paths.privacy, lazy: pages.privacy },
   {
     element: <SessionGuard key="visitor" admits="visitor" />,
-    children: [{ path: paths.signIn, Component: pages.SignInPage }],
+    children: [{ path: paths.signIn, lazy: pages.signIn }],
   },
   {
     element: <SessionGuard key="newcomer" admits="newcomer" />,
-    children: [{ path: paths.setup, Component: pages.SetupPage }],
+    children: [{ path: paths.setup, lazy: pages.setup }],
   },
   {
     element: <SessionGuard key="patient" admits="patient" />,
-    children: [
-      { path: paths.patientAccount, Component: pages.PatientAccountPage },
-    ],
+    children: [{ path: paths.patientAccount, lazy: pages.patientAccount }],
   },
   {
     element: <SessionGuard key="dentist" admits="dentist" />,
     children: [
       {
-        Component: pages.Shell,
+        lazy: pages.shell,
         // A page that crashes or fails to load leaves the sidebar working.
         children: [{ ErrorBoundary: CrashPage, children: dentistRoutes }],
       },
@@ -50,6 +49,13 @@ const routes: RouteObject[] = [
 ];
 
 export const router = createBrowserRouter(
-  [{ Component: RootLayout, ErrorBoundary: CrashPage, children: routes }],
+  [
+    {
+      Component: RootLayout,
+      HydrateFallback: PageLoader,
+      ErrorBoundary: CrashPage,
+      children: routes,
+    },
+  ],
   { basename: import.meta.env.BASE_URL },
 );

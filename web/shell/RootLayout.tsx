@@ -1,8 +1,8 @@
-import { Flex, MantineThemeProvider } from '@mantine/core';
+import { MantineThemeProvider } from '@mantine/core';
 import { Notifications } from '@mantine/notifications';
 import { useClientSelector } from '@molaro/client/state/clientState';
 import { selectIsSessionKnown } from '@molaro/client/state/sessionSlice';
-import { Suspense, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Outlet } from 'react-router';
 import { useCloseButtonTheme } from '../styles/useCloseButtonTheme';
@@ -21,12 +21,8 @@ export function RootLayout() {
 
   return (
     <MantineThemeProvider theme={closeButtonTheme}>
-      <Flex direction="column" h="100dvh">
-        <OfflineBanner />
-        <Suspense fallback={<PageLoader />}>
-          {isSessionKnown ? <Outlet /> : <PageLoader />}
-        </Suspense>
-      </Flex>
+      <OfflineBanner />
+      {isSessionKnown ? <Outlet /> : <PageLoader />}
       <Notifications position="bottom-center" autoClose={6000} limit={3} />
     </MantineThemeProvider>
   );

@@ -1,8 +1,6 @@
-import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Outlet } from 'react-router';
 import { LiveAlerts } from '../notifications/LiveAlerts';
-import { PageLoader } from './PageLoader';
 import classes from './Shell.module.css';
 import { Sidebar } from './Sidebar';
 
@@ -16,9 +14,7 @@ export function Shell() {
       </a>
       <Sidebar />
       <main id="content" tabIndex={-1} className={classes.content}>
-        <Suspense fallback={<PageLoader />}>
-          <Outlet />
-        </Suspense>
+        <Outlet />
       </main>
       <LiveAlerts />
     </div>

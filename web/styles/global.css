@@ -5,6 +5,12 @@ body {
   overflow-wrap: break-word;
 }
 
+#root {
+  display: flex;
+  flex-direction: column;
+  height: 100dvh;
+}
+
 h1,
 h2,
 h3 {

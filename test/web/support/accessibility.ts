@@ -3,6 +3,8 @@ import { expect, type Page } from '@playwright/test';
 
 /** Fails on any problem that axe rates serious or critical. */
 export async function expectAccessible(page: Page) {
+  // A colour that is still fading in would be judged at a passing shade.
+  await page.addStyleTag({ content: '* { transition: none !important }' });
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
     .analyze();
