@@ -1,3 +1,8 @@
 const { getDefaultConfig } = require('@react-native/metro-config');
+const { withSentryConfig } = require('@sentry/react-native/metro');
 
-module.exports = getDefaultConfig(__dirname);
+// Sentry stamps each bundle with the id by which a report finds its source map.
+module.exports = withSentryConfig(getDefaultConfig(__dirname), {
+  includeWebReplay: false,
+  includeWebFeedback: false,
+});

@@ -1,4 +1,3 @@
-import type { NotificationLink } from '@molaro/core/api/notifications';
 import type { Push } from '@molaro/core/api/socketEvents';
 import type { Coordinates } from '@molaro/core/distance';
 import type { Clock } from '@molaro/core/time';
@@ -73,7 +72,7 @@ export interface DeviceNotifications {
    * Delivers each tap once. A tap made while nobody listens, such as the one that started the
    * app, waits for the next listener, so subscribe when navigation and sign-in are ready.
    */
-  onTap(listener: (link: NotificationLink) => void): Unsubscribe;
+  onTap(listener: (data: Push['data']) => void): Unsubscribe;
   /** Removes what is displayed, and forgets a waiting tap. */
   clear(): Promise<void>;
 }

@@ -1,15 +1,15 @@
-import type { NotificationLink } from '@molaro/core/api/notifications';
+import type { Push } from '@molaro/core/api/socketEvents';
 
-type Listener = (link: NotificationLink) => void;
+type Listener = (data: Push['data']) => void;
 
 /** Hands each notification tap over once, and keeps the latest while nobody listens. */
 export function createTapMailbox() {
   let listener: Listener | undefined;
-  let waiting: NotificationLink | undefined;
+  let waiting: Push['data'] | undefined;
 
-  function deliver(link: NotificationLink) {
-    waiting = listener ? undefined : link;
-    listener?.(link);
+  function deliver(data: Push['data']) {
+    waiting = listener ? undefined : data;
+    listener?.(data);
   }
 
   function subscribe(newListener: Listener) {
