@@ -195,7 +195,7 @@ export interface Tables {
   blocks: CalendarEntry & { note: string | null };
   openings: OwnedByDentist & {
     intervals: JSONColumnType<Interval[]>;
-    waitingIds: string[];
+    passedIds: string[];
   };
   offers: Offers;
   busyTimes: CalendarEntry & { heldUntil: Date | null };

@@ -8,8 +8,8 @@ import { lapseOffers } from './closeOffers';
 import { makeOffer } from './makeOffer';
 import { loadWaiting, stretchBefore } from './waiting';
 
-// An opening is time that one change set free. Each visit that was waiting then is offered it
-// at most once, so that saying no to a freed week doesn't bring an offer for every slot in it.
+// An opening is time that one change set free. Each waiting visit is offered it at most
+// once, so that saying no to a freed week doesn't bring an offer for every slot in it.
 
 /** The appointment that left the time, if one did, is not offered it back. */
 export async function offerFreedTime(
@@ -17,9 +17,7 @@ export async function offerFreedTime(
   freed: Interval[],
   leftById?: string,
 ): Promise<void> {
-  const waiting = (await loadWaiting(calendar)).filter(
-    ({ id }) => id !== leftById,
-  );
+  const waiting = await loadWaiting(calendar);
   if (waiting.length === 0 || freed.length === 0) {
     return;
   }
@@ -28,7 +26,7 @@ export async function offerFreedTime(
     .values({
       dentistId: calendar.dentistId,
       intervals: JSON.stringify(freed),
-      waitingIds: waiting.map(({ id }) => id),
+      passedIds: leftById ? [leftById] : [],
     })
     .execute();
   await passOpeningsOn(calendar);
@@ -89,9 +87,9 @@ async function offerOpening(
   waiting: Row<'appointments'>[],
   availability: SlotSearch,
 ) {
-  let { waitingIds } = opening;
-  for (const appointment of waiting.filter(({ id }) =>
-    opening.waitingIds.includes(id),
+  const passedIds = [...opening.passedIds];
+  for (const appointment of waiting.filter(
+    ({ id }) => !passedIds.includes(id),
   )) {
     const slot = earlierSlotFor(
       intervalOf(appointment),
@@ -100,10 +98,10 @@ async function offerOpening(
     );
     if (slot && (await makeOffer(calendar, appointment, slot))) {
       availability.busy.push(slot);
-      waitingIds = waitingIds.filter(id => id !== appointment.id);
+      passedIds.push(appointment.id);
       await calendar.database
         .updateTable('openings')
-        .set({ waitingIds })
+        .set({ passedIds })
         .where('id', '=', opening.id)
         .execute();
     }

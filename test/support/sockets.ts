@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
+import { ok } from './http';
 
 /** Connects as that person, and keeps every event that arrives in `received`. */
 export async function connectSocket(world, person) {
@@ -25,5 +26,17 @@ export async function connectSocket(world, person) {
     markRead: (conversationId, sequence) =>
       socket.emitWithAck('conversation:read', { conversationId, sequence }),
     close: () => void socket.disconnect(),
+  };
+}
+
+/** A conversation that the patient has opened, with both parties connected. */
+export async function openChat(world, patient, dentist) {
+  const { id } = await ok(
+    patient.post('/conversations', { dentistId: dentist.id }),
+  );
+  return {
+    id,
+    patient: await connectSocket(world, patient),
+    dentist: await connectSocket(world, dentist),
   };
 }

@@ -59,3 +59,14 @@ export async function freeStarts(person, dentist, date, query = '') {
   );
   return days[0].slots.map(slot => slot.startAt);
 }
+
+/** Active appointments that overlap each other or a block. */
+export function overlappingPairs(world) {
+  return world.sql(`
+    select first.id, second.id as other_id
+    from appointments as first
+    join busy_times as second on second.dentist_id = first.dentist_id and second.id <> first.id
+    where first.status in ('requested', 'confirmed') and second.held_until is null
+      and first.start_at < second.end_at and second.start_at < first.end_at
+  `);
+}

@@ -80,13 +80,12 @@ create table blocks (
 );
 create index on blocks (dentist_id, end_at);
 
--- Time that one change set free, and the waiting appointments that haven't been offered it yet,
--- longest waiting first.
+-- Time that one change set free, and the waiting appointments that have had their turn at it.
 create table openings (
   id bigint generated always as identity primary key,
   dentist_id uuid not null references dentist_profiles,
   intervals jsonb not null,
-  waiting_ids uuid[] not null
+  passed_ids uuid[] not null
 );
 create index on openings (dentist_id);
 

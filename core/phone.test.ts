@@ -1,0 +1,24 @@
+import { expect, test } from 'vitest';
+import { toE164 } from './phone';
+
+test.each([
+  '0721 234 567',
+  '0040721234567',
+  '+40 721-234-567',
+  '(+40) 721.234.567',
+  '+40 0721 234 567',
+  '40721234567',
+])('%s is +40721234567', typed => {
+  expect(toE164(typed)).toBe('+40721234567');
+});
+
+test('a number from another country keeps its code', () => {
+  expect(toE164('+44 7700 900123')).toBe('+447700900123');
+});
+
+test.each(['0721', 'call 0721 234 567', '+999 123456'])(
+  '%j is no phone number',
+  typed => {
+    expect(toE164(typed)).toBeUndefined();
+  },
+);
