@@ -1,0 +1,115 @@
+import { createTranslator } from '@molaro/client/strings/translator';
+import { languages, type Language } from '@molaro/core/vocabulary';
+import type { Browser } from '@playwright/test';
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { startNetworkLink } from '../../../test/support/networkLink';
+import { buildWebClient } from '../../../test/web/support/buildWebClient';
+import { saveToken } from '../../../test/web/support/saveToken';
+import { startDemoServer } from '../../demoServer';
+import { tokenFor } from './tokenFor';
+import type { DemoServer, WebScene } from './WebScene';
+
+/** A desk in English, and a tablet in Romanian, whose longer words are the harder fit. */
+const screens = {
+  en: { locale: 'en-GB', viewport: { width: 1440, height: 860 } },
+  ro: { locale: 'ro-RO', viewport: { width: 820, height: 1180 } },
+};
+
+const SETTLING_TIME = 400;
+
+interface Options {
+  browser: Browser;
+  folder: string;
+  filter: string;
+}
+
+export async function takeWebScreenshots({
+  browser,
+  folder,
+  filter,
+}: Options): Promise<void> {
+  const scenes = (await findScenes()).filter(({ name }) =>
+    name.includes(filter),
+  );
+  if (scenes.length === 0) {
+    return;
+  }
+  const { webRoot, remove } = await buildWebClient();
+  for (const language of languages) {
+    const server = await startDemoServer({ webRoot });
+    try {
+      for (const scene of scenes) {
+        const file = path.join(folder, `${scene.name}.${language}.png`);
+        await takeScene({ browser, server, scene, language, file });
+        console.log(file);
+      }
+    } finally {
+      await server.stop();
+    }
+  }
+  await remove();
+}
+
+async function findScenes(): Promise<WebScene[]> {
+  const found = [];
+  for (const file of await readdir(new URL('scenes', import.meta.url))) {
+    const { scenes }: { scenes: WebScene[] } = await import(`./scenes/${file}`);
+    const area = path.parse(file).name;
+    found.push(
+      ...scenes.map(scene => ({ ...scene, name: `web/${area}/${scene.name}` })),
+    );
+  }
+  return found;
+}
+
+interface Shot {
+  browser: Browser;
+  server: DemoServer;
+  scene: WebScene;
+  language: Language;
+  file: string;
+}
+
+async function takeScene({
+  browser,
+  server,
+  scene,
+  language,
+  file,
+}: Shot): Promise<void> {
+  const { login = 'dentist' } = scene;
+  const { t } = createTranslator(language);
+  const network = await startNetworkLink(server.url);
+  const page = await browser.newPage({
+    ...screens[language],
+    baseURL: `${network.url}/app/`,
+    reducedMotion: 'reduce',
+  });
+
+  async function goOffline() {
+    network.cut();
+    await page
+      .getByText(t('common.offline'), { exact: true })
+      .first()
+      .waitFor();
+  }
+
+  try {
+    if (login) {
+      const token = await tokenFor(login, page.request, server);
+      await page.request.patch('/me/preferences', {
+        data: { language },
+        headers: { authorization: `Bearer ${token}` },
+      });
+      await saveToken(page, token);
+    }
+    await page.goto(scene.path, { waitUntil: 'networkidle' });
+    await scene.arrange?.({ page, t, server, goOffline });
+    await page.waitForTimeout(SETTLING_TIME);
+    await page.screenshot({ path: file, animations: 'disabled' });
+  } finally {
+    await page.close();
+    await network.stop();
+  }
+}
