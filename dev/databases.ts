@@ -65,11 +65,13 @@ export async function createThrowawayDatabase() {
   return {
     url: urlOf(name),
     drop: () => runOnServer(`drop database ${name} with (force)`),
-    dropConnections: () =>
-      runOnServer(
-        'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
-        [name],
-      ),
+    async dropConnections() {
+      const connections =
+        'from pg_stat_activity where datname = $1 and usename = current_user';
+      await runOnServer(`select pg_terminate_backend(pid) ${connections}`, [
+        name,
+      ]);
+    },
     allowConnections: (isAllowed: boolean) =>
       runOnServer(`alter database ${name} allow_connections ${isAllowed}`),
   };

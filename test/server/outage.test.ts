@@ -1,0 +1,38 @@
+import { expect } from 'vitest';
+import { visitorOf } from '../support/people';
+import { test } from '../support/serverTest';
+import { tryRequest } from '../support/visits';
+
+async function takeDatabaseAway(world) {
+  await world.database.allowConnections(false);
+  await world.database.dropConnections();
+}
+
+async function bringDatabaseBack(world) {
+  await world.database.allowConnections(true);
+  await expect
+    .poll(async () => (await visitorOf(world).get('/health')).status)
+    .toBe(200);
+}
+
+test('while PostgreSQL is away, a signed-in call is a 503 rather than a 401', async ({
+  world,
+  patient,
+}) => {
+  await takeDatabaseAway(world);
+  const { status } = await patient.get('/me');
+  await bringDatabaseBack(world);
+  expect(status).toBe(503);
+});
+
+test('once PostgreSQL is back, the server takes bookings without a restart', async ({
+  world,
+  patient,
+  dentist,
+}) => {
+  await takeDatabaseAway(world);
+  await bringDatabaseBack(world);
+  expect((await tryRequest(patient, dentist, '2027-02-01 10:00')).status).toBe(
+    201,
+  );
+});
