@@ -23,6 +23,21 @@ export function useCounterpartName({ counterpart }: Conversation): string {
   return useFormats().personName(counterpart.name, counterpart.deleted);
 }
 
+/** The words on a conversation's card. */
+export function useSummary(conversation: Conversation) {
+  const { t } = useTranslation();
+  const name = useCounterpartName(conversation);
+  const preview = usePreview(conversation);
+  const count = conversation.unread;
+  const heading = count > 0 ? t('common.withNew', { name, count }) : name;
+  return {
+    name,
+    ...preview,
+    /** For screen readers. */
+    spoken: [heading, preview.text, preview.stamp].filter(Boolean).join(', '),
+  };
+}
+
 interface Preview {
   text: string;
   /** When it was sent, or else "waiting" or "failed". */
@@ -30,8 +45,8 @@ interface Preview {
   hasFailed: boolean;
 }
 
-/** What a conversation's card says of its last message, which may still be in the outbox. */
-export function usePreview(conversation: Conversation): Preview {
+/** The last message, which may still be in the outbox. */
+function usePreview(conversation: Conversation): Preview {
   const { t } = useTranslation();
   const formats = useFormats();
   const unsent = useUnsentMessages(conversation).at(-1);

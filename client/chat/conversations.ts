@@ -1,4 +1,4 @@
-import type { Conversation, ReportBody } from '@molaro/core/api/chat';
+import type { Conversation } from '@molaro/core/api/chat';
 import type { Page } from '@molaro/core/api/pages';
 import {
   useMutation,
@@ -68,13 +68,6 @@ export function useSetBlocked(id: string) {
     mutationFn: (isBlocked: boolean) =>
       isBlocked ? api.chat.block(id) : api.chat.unblock(id),
     onSuccess: conversation => remember(queryClient, conversation),
-  });
-}
-
-export function useReportConversation(id: string) {
-  const { api } = useClient();
-  return useMutation({
-    mutationFn: (body: ReportBody) => api.chat.report(id, body),
   });
 }
 

@@ -34,17 +34,20 @@ function sendReadMark(socket: ClientSocket, request: ReadRequest): () => void {
   const backoff = createBackoff();
   let isStopped = false;
 
-  function send() {
+  async function send() {
     if (!socket.connected) {
       return;
     }
-    socket
+    const isMarked = await socket
       .timeout(REPLY_TIMEOUT)
-      .emit('conversation:read', request, (noAnswer, answer) => {
-        if ((noAnswer || answer.error) && !isStopped) {
-          backoff.retryLater(send);
-        }
-      });
+      .emitWithAck('conversation:read', request)
+      .then(
+        answer => !answer.error,
+        () => false,
+      );
+    if (!isMarked && !isStopped) {
+      backoff.retryLater(send);
+    }
   }
 
   send();

@@ -13,7 +13,8 @@ import { useMarkRead } from './useMarkRead';
 
 /** A conversation's bubbles. While it is on screen, in the foreground, what arrives is marked read. */
 export function useThread(conversation: Conversation, isOnScreen = true) {
-  const { id, timezone } = conversation;
+  const { id, timezone, counterpart, dentistId } = conversation;
+  const ownRole = counterpart.id === dentistId ? 'patient' : 'dentist';
   const { api } = useClient();
   const { t } = useTranslation();
   const formats = useFormats();
@@ -34,6 +35,9 @@ export function useThread(conversation: Conversation, isOnScreen = true) {
   return {
     query,
     rows,
+    emptyHint: t(`chat.noMessagesHint.${ownRole}`),
+    /** Also true when only unsent messages are shown, because the others didn't load. */
+    hasEarlier: query.hasNextPage || query.data === undefined,
     /** Changes each time the user sends a message, which is when a thread scrolls to its end. */
     lastQueuedId: unsent.filter(entry => entry.refusal === null).at(-1)?.id,
     /** The separator above a day's first bubble. */
@@ -43,8 +47,8 @@ export function useThread(conversation: Conversation, isOnScreen = true) {
       }
       return date === today ? t('formats.today') : formats.day(date, timezone);
     },
-    /** For scrolling near the top. After a failure it waits for the user to retry. */
-    loadEarlier() {
+    /** Loads earlier messages. After a failure it leaves retrying to the user. */
+    onNearTop() {
       if (query.hasNextPage && !query.isFetching && !query.isError) {
         query.fetchNextPage();
       }

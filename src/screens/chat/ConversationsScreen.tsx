@@ -1,5 +1,31 @@
+import { useConversations } from '@molaro/client/chat/conversations';
+import { useTranslation } from 'react-i18next';
+import { ConversationCard } from '../../components/chat/ConversationCard';
+import { useHomeAction } from '../../components/chat/useHomeAction';
+import { EmptyState } from '../../components/common/EmptyState';
+import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 
 export function ConversationsScreen() {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  const conversations = useConversations();
+  const { role, action } = useHomeAction();
+  return (
+    <Screen>
+      <PagedList
+        query={conversations}
+        renderItem={conversation => (
+          <ConversationCard conversation={conversation} />
+        )}
+        empty={
+          <EmptyState
+            drawing="chat"
+            title={t('chat.noConversations')}
+            hint={t(`chat.noConversationsHint.${role}`)}
+            action={action}
+          />
+        }
+      />
+    </Screen>
+  );
 }
