@@ -55,6 +55,6 @@ export interface ClientEvents {
   ) => void;
   'conversation:read': (
     request: ReadRequest,
-    acknowledge?: (result: { error?: ErrorReply }) => void,
+    acknowledge: (result: { error?: ErrorReply }) => void,
   ) => void;
 }

@@ -52,9 +52,11 @@ async function accountData(database: Database, userId: string) {
 async function sharedData(database: Database, party: Party) {
   const appointments = await selectAppointments(database, party)
     .orderBy('appointments.startAt')
+    .orderBy('appointments.id')
     .execute();
   const conversations = await selectConversations(database, party)
     .where('lastSequence', '>', 0)
+    .orderBy('lastMessageAt')
     .execute();
   return {
     appointments: appointments.map(row => toAppointment(row, party)),
