@@ -8,6 +8,7 @@ export type Submission = ReturnType<typeof useSubmission>;
 export function useSubmission<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   send: (output: Output) => Promise<unknown>,
+  onSent?: () => void,
 ) {
   const isField = (name: string): name is FieldPath<Values> =>
     name in form.getValues();
@@ -33,9 +34,10 @@ export function useSubmission<Values extends FieldValues, Output>(
   return {
     submit: form.handleSubmit(output => {
       if (!isPending) {
-        mutate(output);
+        mutate(output, { onSuccess: () => onSent?.() });
       }
     }),
+    hasChanges: form.formState.isDirty,
     status,
     isPending,
     /** A failure that belongs to no field. */

@@ -51,6 +51,7 @@ export type RootRoutes = {
   Notifications: undefined;
 
   EditProfile: undefined;
+  ClinicAddress: undefined;
   WorkingHours: undefined;
   VisitTypes: undefined;
   PracticeOptions: undefined;

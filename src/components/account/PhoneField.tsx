@@ -1,0 +1,58 @@
+import { readablePhone } from '@molaro/client/formats/phoneNumber';
+import { useErrorText } from '@molaro/client/strings/useErrorText';
+import { toE164 } from '@molaro/core/phone';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useMaskedInputProps } from 'react-native-mask-input';
+import { TextField } from '../common/TextField';
+import { phoneMask } from './phoneMask';
+
+interface Props<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+  hint: string;
+}
+
+export function PhoneField<Values extends FieldValues, Output>({
+  control,
+  name,
+  hint,
+}: Props<Values, Output>) {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const masked = useMaskedInputProps({
+    value,
+    mask: phoneMask,
+    onChangeText: text => onChange(text),
+  });
+
+  function showCountryCode() {
+    const phone = toE164(value);
+    if (phone) {
+      onChange(readablePhone(phone));
+    }
+  }
+
+  return (
+    <TextField
+      {...masked}
+      ref={ref}
+      label={t('common.phone')}
+      placeholder={t('account.profile.phoneExample')}
+      hint={hint}
+      error={errorText.ofField(fieldState.error)}
+      inputMode="tel"
+      autoComplete="tel"
+      onBlur={showCountryCode}
+    />
+  );
+}
