@@ -1,5 +1,7 @@
+import type { Appointment } from '@molaro/core/api/appointments';
+import type { Calendar } from '@molaro/core/api/calendar';
 import type { DateRange } from '@molaro/core/api/dateRange';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, type QueryClient } from '@tanstack/react-query';
 import { useClient } from '../clientContext';
 import { refreshSchedules } from './refreshSchedules';
 
@@ -9,6 +11,23 @@ export function useCalendar(range: DateRange) {
     queryKey: ['calendar', range],
     queryFn: () => api.calendar.get(range),
   });
+}
+
+/** Keeps a moved appointment from jumping back until the refetch arrives. */
+export function showInCalendars(
+  queryClient: QueryClient,
+  saved: Appointment,
+): void {
+  queryClient.setQueriesData<Calendar>(
+    { queryKey: ['calendar'] },
+    calendar =>
+      calendar && {
+        ...calendar,
+        appointments: calendar.appointments.map(appointment =>
+          appointment.id === saved.id ? saved : appointment,
+        ),
+      },
+  );
 }
 
 export function useBlockTime() {

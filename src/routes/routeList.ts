@@ -1,3 +1,4 @@
+import type { TimeDraft } from '@molaro/client/calendar/visitTime';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -41,9 +42,9 @@ export type RootRoutes = {
 
   DentistTabs: NavigatorScreenParams<DentistTabRoutes> | undefined;
   DentistAppointment: { appointmentId: string };
-  NewAppointment: { startAt?: string; patientId?: string } | undefined;
+  NewAppointment: TimeDraft;
   Reschedule: { appointmentId: string };
-  BlockTime: { startAt: string } | undefined;
+  BlockTime: TimeDraft;
 
   Chat: { conversationId: string };
   /** Finds or starts the conversation with that user, then gives way to Chat. */
