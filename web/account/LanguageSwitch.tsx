@@ -7,7 +7,7 @@ import { languages } from '@molaro/core/vocabulary';
 import { useTranslation } from 'react-i18next';
 import { useToasts } from '../common/useToasts';
 
-export function LanguageSwitch() {
+export function LanguageSwitch({ bg }: { bg?: string }) {
   const { t } = useTranslation();
   const { showFailure } = useToasts();
   const language = useLanguage();
@@ -15,6 +15,7 @@ export function LanguageSwitch() {
   return (
     <SegmentedControl
       aria-label={t('account.language.title')}
+      bg={bg}
       data={languages.map(value => ({
         value,
         label: t(`account.language.${value}`),

@@ -1,1 +1,48 @@
-export const PatientAccountPage = () => null;
+import { Box, Divider, Group, Text, Title } from '@mantine/core';
+import { useAccount } from '@molaro/client/account/signedIn';
+import { Smartphone } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../common/EmptyState';
+import { PanelPage } from '../common/PanelPage';
+import { PersonAvatar } from '../common/PersonAvatar';
+import { DeletionCard } from './DeletionCard';
+import { ExportCard } from './ExportCard';
+import { PanelFooter } from './PanelFooter';
+import { SignOutButton } from './SignOutButton';
+
+export function PatientAccountPage() {
+  const { t } = useTranslation();
+  const { fullName, email } = useAccount();
+  return (
+    <PanelPage
+      title={t('account.patientPage.title')}
+      width={640}
+      footer={
+        <>
+          <ExportCard />
+          <DeletionCard />
+          <PanelFooter />
+        </>
+      }
+    >
+      <Group>
+        <PersonAvatar name={fullName} />
+        <Box flex="1 1 12rem" miw={0}>
+          <Title order={1} size="h2">
+            {fullName}
+          </Title>
+          <Text size="sm" c="dimmed">
+            {email}
+          </Text>
+        </Box>
+        <SignOutButton />
+      </Group>
+      <Divider mt="md" />
+      <EmptyState
+        icon={Smartphone}
+        title={t('account.patientPage.useApp')}
+        hint={t('account.patientPage.useAppHint')}
+      />
+    </PanelPage>
+  );
+}

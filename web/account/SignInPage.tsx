@@ -1,12 +1,9 @@
-import { Button, Group } from '@mantine/core';
 import { useSignInForm } from '@molaro/client/account/useSignInForm';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import { PanelPage } from '../common/PanelPage';
-import { paths } from '../routes/paths';
 import { CodeForm } from './CodeForm';
-import { LanguageSwitch } from './LanguageSwitch';
+import { PanelFooter } from './PanelFooter';
 import { SignInForm } from './SignInForm';
 
 export function SignInPage() {
@@ -15,17 +12,8 @@ export function SignInPage() {
   // Held here, so that "Change address" returns to the address as it was typed.
   const signIn = useSignInForm('password', setCodeSentTo);
 
-  const footer = (
-    <Group justify="center" gap="xs">
-      <LanguageSwitch />
-      <Button component={Link} to={paths.privacy} variant="subtle" size="sm">
-        {t('account.privacy.title')}
-      </Button>
-    </Group>
-  );
-
   return (
-    <PanelPage title={t('common.signIn')} footer={footer}>
+    <PanelPage title={t('common.signIn')} footer={<PanelFooter />}>
       {codeSentTo ? (
         <CodeForm
           email={codeSentTo}
