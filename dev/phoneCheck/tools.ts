@@ -37,7 +37,7 @@ export function buildBundle(platform: Platform, folder: string) {
     '--minify=false',
     `--bundle-output=${script}`,
     `--sourcemap-output=${script}.map`,
-    `--sourcemap-sources-root=${root}`,
+    `--assets-dest=${path.join(folder, platform)}`,
   ]);
   run(
     `${root}/node_modules/hermes-compiler/hermesc/${HERMES_COMPILERS[process.platform]}`,
@@ -56,6 +56,8 @@ export function buildBundle(platform: Platform, folder: string) {
   );
   return {
     bytes: statSync(bytecode).size,
-    sources: sourceMap.sources.map(source => source.replaceAll(path.sep, '/')),
+    sources: sourceMap.sources.map(source =>
+      path.relative(root, source).replaceAll(path.sep, '/'),
+    ),
   };
 }
