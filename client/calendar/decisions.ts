@@ -9,6 +9,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formResolver } from '../formResolver';
 import { useAppointment, useEditAppointment } from '../queries/appointments';
+import { useCalendarWords } from './useCalendarWords';
 
 /** A status that a dentist can give. */
 type Decision = Exclude<AppointmentStatus, 'requested'>;
@@ -35,7 +36,7 @@ export function answersTo(appointment: Appointment, now: Date) {
 }
 
 /** Belongs above a list of cards, since a card leaves its list as soon as it is decided. */
-export function useDecisions(announce: (message: string) => void) {
+export function useDecisions(onAccepted: (message: string) => void) {
   const { t } = useTranslation();
   const accept = useEditAppointment();
   const [unconfirmed, setUnconfirmed] = useState<FinalDecision | null>(null);
@@ -45,7 +46,7 @@ export function useDecisions(announce: (message: string) => void) {
       const { id, version } = appointment;
       accept.mutate(
         { id, version, status },
-        { onSuccess: () => announce(t('calendar.decisions.confirmed.done')) },
+        { onSuccess: () => onAccepted(t('calendar.decisions.confirmed.done')) },
       );
     } else {
       accept.reset();
@@ -69,6 +70,7 @@ export function useDecisionForm(
   onDone: (message: string) => void,
 ) {
   const { t } = useTranslation();
+  const words = useCalendarWords();
   const { status } = decision;
   const appointment =
     useAppointment(decision.appointment.id).data ?? decision.appointment;
@@ -89,13 +91,15 @@ export function useDecisionForm(
 
   const callsOff = status === 'declined' || status === 'cancelled';
   return {
-    appointment,
     form,
     submit,
     save,
     callsOff,
-    title: t(`calendar.decisions.${status}.title`),
-    confirmLabel: t(`calendar.decisions.${status}.confirm`),
+    question: {
+      message: words.visit(appointment),
+      title: t(`calendar.decisions.${status}.title`),
+      confirmLabel: t(`calendar.decisions.${status}.confirm`),
+    },
     reasonLabel: callsOff
       ? t(`calendar.decisions.${status}.reason`)
       : undefined,

@@ -114,7 +114,8 @@ export function useBlockForm(
     /** The appointments that made the server refuse. */
     inTheWay: refusal?.appointments?.map(visit => ({
       id: visit.id,
-      description: `${visit.patientName} · ${words.period(visit)}`,
+      patientName: visit.patientName,
+      period: words.period(visit),
     })),
   };
 }

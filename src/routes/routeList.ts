@@ -20,7 +20,7 @@ export type PatientTabRoutes = {
 };
 
 export type DentistTabRoutes = {
-  Calendar: { date: string } | undefined;
+  Calendar: TimeDraft | undefined;
   Requests: undefined;
   Messages: undefined;
   Settings: undefined;

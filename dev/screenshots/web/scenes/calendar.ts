@@ -1,0 +1,85 @@
+import type { WebScene } from '../WebScene';
+
+type Stage = Parameters<Required<WebScene>['arrange']>[0];
+
+// The demo's stories fall on the next few working days, whatever today is.
+const path = 'calendar?view=sevenDays';
+
+const press = ({ page }: Stage, name: string | RegExp) =>
+  page.getByRole('button', { name }).first().click();
+const request = ({ t }: Stage) =>
+  new RegExp(`^Andrei Toma, .*${t('status.requested')}`);
+
+export const scenes: WebScene[] = [
+  { name: 'week', path: 'calendar' },
+  { name: 'day', path: 'calendar?view=day' },
+  { name: 'seven-days', path: `${path}&cancelled=shown` },
+  { name: 'empty', path: 'calendar', login: 'newDentist' },
+  {
+    name: 'offline',
+    path,
+    async arrange(stage) {
+      await stage.page.getByRole('button', { name: request(stage) }).waitFor();
+      await stage.goOffline();
+    },
+  },
+  { name: 'appointment', path, arrange: stage => press(stage, request(stage)) },
+  {
+    name: 'change-time',
+    path,
+    async arrange(stage) {
+      await press(stage, request(stage));
+      await press(stage, stage.t('calendar.changeTime'));
+    },
+  },
+  {
+    name: 'move',
+    path,
+    async arrange(stage) {
+      await stage.page.getByRole('button', { name: request(stage) }).hover();
+      await stage.page.mouse.down();
+      await stage.page.mouse.move(600, 600, { steps: 5 });
+      await stage.page.mouse.up();
+      await stage.page.getByRole('dialog').waitFor();
+    },
+  },
+  {
+    name: 'decline',
+    path,
+    arrange: stage =>
+      press(stage, stage.t('calendar.decisions.declined.action')),
+  },
+  {
+    name: 'new-appointment',
+    path,
+    arrange: stage =>
+      press(stage, stage.t('calendar.offeredTo', { name: 'Andrei Toma' })),
+  },
+  {
+    name: 'find-patient',
+    path,
+    async arrange(stage) {
+      await press(stage, stage.t('calendar.newAppointment'));
+      await stage.page.getByRole('combobox').first().fill('tom');
+      await stage.page.getByRole('listbox').waitFor();
+    },
+  },
+  {
+    name: 'block-refused',
+    path,
+    async arrange(stage) {
+      const { page, t } = stage;
+      await page.getByRole('article').getByRole('button').first().click();
+      await press(stage, t('common.close'));
+      await press(stage, t('calendar.block.action'));
+      await page.getByText(t('calendar.block.wholeDays')).click();
+      await page.getByLabel(t('calendar.block.note')).press('Enter');
+      await page.getByText(t('calendar.block.inTheWay')).waitFor();
+    },
+  },
+  {
+    name: 'remove-block',
+    path,
+    arrange: stage => press(stage, 'Supplier visit'),
+  },
+];

@@ -1,0 +1,80 @@
+import { useCalendarWords } from '@molaro/client/calendar/useCalendarWords';
+import { useNoteForm } from '@molaro/client/calendar/useNoteForm';
+import { useIsOffline } from '@molaro/client/state/clientState';
+import type { Appointment } from '@molaro/core/api/appointments';
+import { MAX_NOTE_LENGTH } from '@molaro/core/limits';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../common/Button';
+import { DiscardDialog } from '../common/DiscardDialog';
+import { FailureNotice } from '../common/FailureNotice';
+import { FormTextField } from '../common/FormTextField';
+import { SettingsRow } from '../common/SettingsRow';
+import { Sheet } from '../common/Sheet';
+import { useToast } from '../common/Toast';
+
+interface Props {
+  appointment: Appointment;
+}
+
+export function NoteCard({ appointment }: Props) {
+  const { t } = useTranslation();
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <>
+      <SettingsRow
+        icon={NotebookPen}
+        label={t('patients.privateNote')}
+        hint={appointment.dentistNote ?? t('calendar.noteHint')}
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && (
+        <NoteSheet
+          appointment={appointment}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function NoteSheet({ appointment, onClose }: Props & { onClose(): void }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const words = useCalendarWords();
+  const isOffline = useIsOffline();
+  const [isAsking, setIsAsking] = useState(false);
+  const { form, submit, save } = useNoteForm(appointment, () => {
+    toast(t('calendar.noteSaved'));
+    onClose();
+  });
+
+  return (
+    <Sheet
+      visible
+      title={words.name(appointment.patient)}
+      onClose={form.formState.isDirty ? () => setIsAsking(true) : onClose}
+    >
+      <FormTextField
+        control={form.control}
+        name="dentistNote"
+        label={t('patients.privateNote')}
+        hint={t('calendar.noteHint')}
+        maxLength={MAX_NOTE_LENGTH}
+        multiline
+        autoFocus
+      />
+      <FailureNotice error={save.error} />
+      <Button
+        label={t('calendar.saveNote')}
+        disabled={isOffline}
+        busy={save.isPending}
+        onPress={submit}
+      />
+      {isAsking && (
+        <DiscardDialog onKeep={() => setIsAsking(false)} onDiscard={onClose} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,110 @@
+import { blockEdges, useBlockForm } from '@molaro/client/calendar/useBlockForm';
+import { MAX_REASON_LENGTH } from '@molaro/core/limits';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import User from 'lucide-react-native/icons/user';
+import { useTranslation } from 'react-i18next';
+import { PickerField, PickerRow } from '../../components/calendar/PickerField';
+import { SaveFooter } from '../../components/calendar/SaveFooter';
+import { useShowInCalendar } from '../../components/calendar/useShowInCalendar';
+import { Card } from '../../components/common/Card';
+import { FormTextField } from '../../components/common/FormTextField';
+import { LeaveGuard } from '../../components/common/LeaveGuard';
+import { Notice } from '../../components/common/Notice';
+import { ScrollScreen } from '../../components/common/Screen';
+import { SettingsRow, SwitchRow } from '../../components/common/SettingsRow';
+import { Sheet } from '../../components/common/Sheet';
+import { useToast } from '../../components/common/Toast';
+import type { ScreenProps } from '../../routes/routeList';
+
+export function BlockTimeScreen({
+  route,
+  navigation,
+}: ScreenProps<'BlockTime'>) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const showInCalendar = useShowInCalendar();
+  const { form, edges, isWholeDays, submit, save, inTheWay } = useBlockForm(
+    route.params,
+    block => {
+      toast(t('calendar.block.done'));
+      showInCalendar(block);
+    },
+  );
+
+  function openAppointment(appointmentId: string) {
+    save.reset();
+    navigation.navigate('DentistAppointment', { appointmentId });
+  }
+
+  return (
+    <ScrollScreen
+      footer={
+        <SaveFooter
+          label={t('calendar.block.action')}
+          error={inTheWay ? null : save.error}
+          busy={save.isPending}
+          onPress={submit}
+        />
+      }
+    >
+      <SwitchRow
+        icon={CalendarRange}
+        label={t('calendar.block.wholeDays')}
+        value={isWholeDays}
+        onChange={value => form.setValue('isWholeDays', value)}
+      />
+      <Card>
+        {blockEdges.map(edge => {
+          const { value, onChange, dateError, timeError } = edges[edge];
+          return (
+            <PickerRow key={edge}>
+              <PickerField
+                mode="date"
+                label={t(`calendar.block.${edge}.date`)}
+                value={value.date}
+                error={dateError}
+                onChange={date => onChange({ ...value, date })}
+              />
+              {!isWholeDays && (
+                <PickerField
+                  mode="time"
+                  label={t(`calendar.block.${edge}.time`)}
+                  value={value.time}
+                  error={timeError}
+                  onChange={time => onChange({ ...value, time })}
+                />
+              )}
+            </PickerRow>
+          );
+        })}
+        <FormTextField
+          control={form.control}
+          name="note"
+          label={t('calendar.block.note')}
+          hint={t('calendar.noteHint')}
+          maxLength={MAX_REASON_LENGTH}
+        />
+      </Card>
+      <Sheet
+        visible={inTheWay !== undefined}
+        title={t('calendar.block.action')}
+        onClose={save.reset}
+      >
+        <Notice tone="warning" text={t('calendar.block.inTheWay')} />
+        {inTheWay?.map(({ id, patientName, period }) => (
+          <SettingsRow
+            key={id}
+            icon={User}
+            label={patientName}
+            hint={period}
+            onPress={() => openAppointment(id)}
+          />
+        ))}
+      </Sheet>
+      <LeaveGuard
+        hasChanges={Boolean(form.formState.dirtyFields.note)}
+        saveStatus={save.status}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,152 @@
+import { Anchor, Button, Divider, Group, Stack, Textarea } from '@mantine/core';
+import { useDecisions } from '@molaro/client/calendar/decisions';
+import { useCalendarWords } from '@molaro/client/calendar/useCalendarWords';
+import { useNoteForm } from '@molaro/client/calendar/useNoteForm';
+import { useIsOffline } from '@molaro/client/state/clientState';
+import { useErrorText } from '@molaro/client/strings/useErrorText';
+import { useNow } from '@molaro/client/useNow';
+import type { Appointment } from '@molaro/core/api/appointments';
+import { allowedActions } from '@molaro/core/appointmentRules';
+import { MAX_NOTE_LENGTH } from '@molaro/core/limits';
+import { Cake, Info, MessageSquareText } from 'lucide-react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+import { FailureAlert } from '../common/FailureAlert';
+import { StatusChip } from '../common/StatusChip';
+import { useToasts } from '../common/useToasts';
+import { paths } from '../routes/paths';
+import { AnswerButtons } from './AnswerButtons';
+import { AppointmentFacts } from './AppointmentFacts';
+import { DecisionDialog } from './DecisionDialog';
+import { Fact } from './Fact';
+import { FormDialog } from './FormDialog';
+import { PatientLine } from './PatientLine';
+import { PatientLinks } from './PatientLinks';
+import { RescheduleDialog } from './RescheduleDialog';
+import { SubmitButton } from './SubmitButton';
+import { Warning } from './Warning';
+
+interface Props {
+  appointment: Appointment;
+  onMoved(appointment: Appointment): void;
+  onClose(): void;
+}
+
+export function AppointmentDetail({ appointment, onMoved, onClose }: Props) {
+  const { t } = useTranslation();
+  const words = useCalendarWords();
+  const errorText = useErrorText();
+  const isOffline = useIsOffline();
+  const { showSuccess } = useToasts();
+  const decisions = useDecisions(showSuccess);
+  const note = useNoteForm(appointment, () =>
+    showSuccess(t('calendar.noteSaved')),
+  );
+  const [isRescheduling, setIsRescheduling] = useState(false);
+  const allowed = allowedActions(appointment, 'dentist', useNow());
+  const { patient, status, moveRequestId } = appointment;
+  const { isDirty, errors } = note.form.formState;
+
+  return (
+    <>
+      <FormDialog
+        title={t('calendar.appointment')}
+        hasChanges={isDirty}
+        isCovered={isRescheduling || decisions.unconfirmed !== null}
+        onClose={onClose}
+      >
+        <Stack>
+          <Group wrap="nowrap">
+            <PatientLine patient={patient} detail="history" />
+            <StatusChip status={status} />
+          </Group>
+          <PatientLinks patient={patient} />
+          <AppointmentFacts appointment={appointment}>
+            <Fact icon={Cake} label={t('patients.birthYear')}>
+              {patient.birthYear}
+            </Fact>
+            <Fact icon={Info} label={t('common.status')}>
+              {words.ending(appointment)}
+            </Fact>
+            <Fact icon={MessageSquareText} label={t('calendar.cancelReason')}>
+              {appointment.cancelReason}
+            </Fact>
+          </AppointmentFacts>
+          {moveRequestId && (
+            <Warning>
+              {t('calendar.movePending')}{' '}
+              <Anchor
+                component={Link}
+                to={paths.appointment(moveRequestId)}
+                underline="always"
+                inherit
+              >
+                {t('calendar.openRequest')}
+              </Anchor>
+            </Warning>
+          )}
+          <FailureAlert error={decisions.acceptError} />
+          <AnswerButtons appointment={appointment} decisions={decisions} />
+          {allowed.reschedule && (
+            <Group grow gap="xs">
+              <Button
+                variant="outline"
+                size="sm"
+                disabled={isOffline}
+                onClick={() => setIsRescheduling(true)}
+              >
+                {t('calendar.changeTime')}
+              </Button>
+              {allowed.cancel && !allowed.decline && (
+                <Button
+                  variant="outline"
+                  size="sm"
+                  color="red"
+                  disabled={isOffline}
+                  onClick={() => decisions.decide(appointment, 'cancelled')}
+                >
+                  {t('calendar.decisions.cancelled.action')}
+                </Button>
+              )}
+            </Group>
+          )}
+          <Divider />
+          <Stack component="form" gap="xs" onSubmit={note.submit}>
+            <Textarea
+              label={t('patients.privateNote')}
+              placeholder={t('calendar.noteHint')}
+              autosize
+              minRows={2}
+              maxRows={8}
+              maxLength={MAX_NOTE_LENGTH}
+              error={errorText.ofField(errors.dentistNote)}
+              {...note.form.register('dentistNote')}
+            />
+            <FailureAlert error={note.save.error} />
+            <SubmitButton
+              size="sm"
+              disabled={!isDirty}
+              loading={note.save.isPending}
+            >
+              {t('calendar.saveNote')}
+            </SubmitButton>
+          </Stack>
+        </Stack>
+      </FormDialog>
+      {decisions.unconfirmed && (
+        <DecisionDialog
+          decision={decisions.unconfirmed}
+          onClose={decisions.dismiss}
+        />
+      )}
+      {isRescheduling && (
+        <RescheduleDialog
+          appointment={appointment}
+          onMoved={onMoved}
+          onClose={() => setIsRescheduling(false)}
+        />
+      )}
+    </>
+  );
+}

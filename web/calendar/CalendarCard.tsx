@@ -1,0 +1,86 @@
+import { Box, Card, LoadingOverlay } from '@mantine/core';
+import { entriesOf, type Entry } from '@molaro/client/calendar/entries';
+import { weekOf } from '@molaro/client/calendar/grid';
+import { useMove } from '@molaro/client/calendar/useMove';
+import { useSchedule } from '@molaro/client/calendar/useSchedule';
+import { visitTimeOf, type TimeDraft } from '@molaro/client/calendar/visitTime';
+import { useCalendar } from '@molaro/client/queries/calendar';
+import type { Block } from '@molaro/core/api/calendar';
+import { notifications } from '@mantine/notifications';
+import { Undo2 } from 'lucide-react';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorState } from '../common/ErrorState';
+import { useToasts } from '../common/useToasts';
+import { CalendarFooter } from './CalendarFooter';
+import { MoveDialog } from './MoveDialog';
+import { RemoveBlockDialog } from './RemoveBlockDialog';
+import { TimeGrid } from './TimeGrid';
+import type { CalendarAddress } from './useCalendarAddress';
+
+interface Props {
+  address: CalendarAddress;
+  onEmptyTime(draft: TimeDraft): void;
+}
+
+export function CalendarCard({ address, onEmptyTime }: Props) {
+  const { t } = useTranslation();
+  const toasts = useToasts();
+  const { timezone } = useSchedule();
+  const { date, view, days, showsCalledOff, change } = address;
+  // A day loads its whole week, so its neighbours open at once, offline too.
+  const calendar = useCalendar(view === 'day' ? weekOf(date) : days);
+  const [openBlock, setOpenBlock] = useState<Block | null>(null);
+  const mover = useMove({
+    onMoved: () => toasts.showSuccess(t('calendar.move.done')),
+    onRefused: reason =>
+      notifications.show({
+        message: t('calendar.move.refused', { reason }),
+        color: 'red',
+        icon: <Undo2 size={18} />,
+      }),
+  });
+  const entries = useMemo(
+    () => entriesOf(calendar.data, { showsCalledOff, move: mover.move }),
+    [calendar.data, showsCalledOff, mover.move],
+  );
+
+  function open(entry: Entry) {
+    switch (entry.kind) {
+      case 'appointment':
+        return change({ appointment: entry.id, date });
+      case 'block':
+        return setOpenBlock(entry);
+      case 'held':
+        return onEmptyTime(visitTimeOf(entry, timezone));
+    }
+  }
+
+  return (
+    <Card pt={4} pb="xs">
+      {!calendar.data && calendar.error ? (
+        <ErrorState error={calendar.error} onRetry={calendar.refetch} />
+      ) : (
+        <Box flex={1} mih={0} pos="relative" aria-busy={calendar.isPending}>
+          <TimeGrid
+            days={days}
+            entries={entries}
+            onOpen={open}
+            onEmptyTime={onEmptyTime}
+            onDrop={mover.propose}
+            onDay={day => change({ view: 'day', date: day })}
+          />
+          <LoadingOverlay visible={calendar.isPending} zIndex={10} />
+        </Box>
+      )}
+      <CalendarFooter address={address} />
+      {mover.move && <MoveDialog move={mover.move} mover={mover} />}
+      {openBlock && (
+        <RemoveBlockDialog
+          block={openBlock}
+          onClose={() => setOpenBlock(null)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import { joinClassNames, type CalendarOptions } from '@fullcalendar/react';
+import classes from './TimeGrid.module.css';
+
+/** Our own theme for FullCalendar: a class for each of its parts. */
+export const gridLook: CalendarOptions = {
+  height: '100%',
+  expandRows: true,
+  allDaySlot: false,
+  slotDuration: '00:15',
+  slotHeaderInterval: '01:00',
+  slotHeaderFormat: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
+  slotMinHeight: 20,
+  slotEventOverlap: false,
+  eventMinHeight: 18,
+  eventShortHeight: 34,
+  dayHeaderAlign: 'center',
+  dayHeaderInnerClass: ({ isToday }) =>
+    joinClassNames(classes.dayName, isToday && classes.today),
+  dayHeaderDividerClass: classes.headerRule,
+  dayLaneClass: classes.day,
+  dayLaneInnerClass: classes.dayEntries,
+  slotLaneClass: ({ isMinor }) =>
+    joinClassNames(classes.slot, !isMinor && classes.hour),
+  slotHeaderClass: classes.slot,
+  slotHeaderInnerClass: classes.hourName,
+  slotHeaderDividerClass: classes.axisRule,
+  nonBusinessHoursClass: classes.closed,
+  highlightClass: classes.selection,
+  nowIndicatorLineClass: classes.now,
+  columnEventClass: ({ isShort, isMirror, isSelected }) =>
+    joinClassNames(
+      classes.entry,
+      isShort && classes.short,
+      (isMirror || isSelected) && classes.lifted,
+    ),
+  columnEventInnerClass: classes.entryText,
+  columnEventAfterClass: ({ isEndResizable }) =>
+    isEndResizable && classes.resizer,
+};
