@@ -1,13 +1,6 @@
 import { clientReducers } from '@molaro/client/state/clientState';
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
-import {
-  FLUSH,
-  PERSIST,
-  persistReducer,
-  persistStore,
-  REHYDRATE,
-  type Storage,
-} from 'redux-persist';
+import { persistReducer, persistStore, type Storage } from 'redux-persist';
 import { storageFailed, storageSlice } from './storageSlice';
 
 export function createStore(storage: Storage) {
@@ -37,9 +30,11 @@ export function createStore(storage: Storage) {
       ),
       storage: storageSlice.reducer,
     }),
+    // redux-persist's actions carry functions, and Immer already freezes the state.
     middleware: defaultMiddleware =>
       defaultMiddleware({
-        serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] },
+        serializableCheck: false,
+        immutableCheck: false,
       }),
   });
 

@@ -1,0 +1,33 @@
+// These ship ES modules or JSX to React Native, so Babel must see them, as it does in Metro.
+const UNCOMPILED_PACKAGES = [
+  '@notifee',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@rnmapbox',
+  'immer',
+  'lucide-react-native',
+  'react-native',
+  'react-redux',
+  'standard-navigation',
+];
+
+function projectFor(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    roots: ['<rootDir>/src', '<rootDir>/test/phone'],
+    testMatch: ['**/*.test.*'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+    ],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(projectFor),
+  testTimeout: 90_000,
+};
