@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { buildServer } from './buildServer';
 import { migrate } from './db/migrate';
+import { surviveOutages } from './db/outage';
 import { exitWith } from './exitWith';
 import { createLogger } from './logger';
 import { createKannelSmsSender } from './senders/kannelSmsSender';
@@ -12,6 +13,7 @@ import { productionSettings, readSettings } from './settings';
 async function serve() {
   const settings = readSettings(productionSettings, process.env);
   const logger = createLogger('info');
+  surviveOutages(logger);
 
   await migrate(settings.DATABASE_URL, logger).catch(error =>
     exitWith(error, 'The database at DATABASE_URL could not be prepared: '),

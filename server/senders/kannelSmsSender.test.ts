@@ -19,9 +19,9 @@ test('Romanian text goes without diacritics, in the cheap alphabet', async () =>
   });
 });
 
-test('text outside the GSM alphabet goes as UCS-2', async () => {
-  expect(await queryFor('Dr. Олена')).toMatchObject({
-    text: 'Dr. Олена',
+test('text outside the GSM alphabet goes unchanged, as UCS-2', async () => {
+  expect(await queryFor('Dr. Андрей')).toMatchObject({
+    text: 'Dr. Андрей',
     coding: '2',
   });
 });

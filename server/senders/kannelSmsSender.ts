@@ -7,14 +7,15 @@ const GSM_TEXT = /^[\n -_a-~]*$/;
 /** `gatewayUrl` is Kannel's `sendsms` address, with its user and password in the query. */
 export function createKannelSmsSender(gatewayUrl: string): SmsSender {
   return {
-    async send(phone, fullText) {
+    async send(phone, text) {
       // One diacritic would switch the message to UCS-2, which doubles its cost.
-      const text = withoutDiacritics(fullText);
+      const plainText = withoutDiacritics(text);
+      const fitsGsm = GSM_TEXT.test(plainText);
       const url = new URL(gatewayUrl);
       url.searchParams.set('to', phone);
-      url.searchParams.set('text', text);
+      url.searchParams.set('text', fitsGsm ? plainText : text);
       url.searchParams.set('charset', 'UTF-8');
-      if (!GSM_TEXT.test(text)) {
+      if (!fitsGsm) {
         url.searchParams.set('coding', '2');
       }
 
