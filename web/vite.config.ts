@@ -8,6 +8,8 @@ export default defineConfig({
     // With `jsnext:main`, the app and moment's Romanian locale would each get their own moment.
     mainFields: ['browser', 'module'],
   },
+  // The time zone tables are 800 kB of text, which compresses to under a tenth of that.
+  build: { chunkSizeWarningLimit: 1000 },
   server: {
     host: '127.0.0.1',
     port: 5173,

@@ -1,19 +1,29 @@
-import { Group, Stack, Text } from '@mantine/core';
+import { Progress, Text } from '@mantine/core';
+import { statusColours } from '@molaro/client/palette';
 import type { StatusCounts } from '@molaro/core/api/statistics';
 import { appointmentStatuses } from '@molaro/core/vocabulary';
 import { StatusChip } from './StatusChip';
+import classes from './StatusCountList.module.css';
 
 export function StatusCountList({ counts }: { counts: StatusCounts }) {
+  const total = Object.values(counts).reduce((sum, count) => sum + count);
   return (
-    <Stack role="list" gap="xs">
+    <ul className={classes.list}>
       {appointmentStatuses.map(status => (
-        <Group key={status} role="listitem" justify="space-between">
+        <li key={status} className={classes.row}>
           <StatusChip status={status} />{' '}
-          <Text fw={600} c={counts[status] > 0 ? 'bright' : 'dimmed'}>
+          <Progress
+            aria-hidden
+            size={6}
+            w="100%"
+            color={statusColours[status].stripe}
+            value={total > 0 ? (100 * counts[status]) / total : 0}
+          />
+          <Text fw={600} ml="auto" c={counts[status] > 0 ? 'bright' : 'dimmed'}>
             {counts[status]}
           </Text>
-        </Group>
+        </li>
       ))}
-    </Stack>
+    </ul>
   );
 }

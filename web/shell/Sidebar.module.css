@@ -40,7 +40,9 @@
   text-decoration: none;
 }
 
-.link:hover {
+/* A link is pending while its page downloads. */
+.link:hover,
+.link:global(.pending) {
   background: var(--palette-inset);
 }
 

@@ -57,14 +57,14 @@ function FigureCard({ icon: Icon, label, value, note }: FigureCardProps) {
           <Text fz={32} fw={700} lh={1.4} c="bright">
             {value}
           </Text>
-          <Text size="sm" c="dimmed">
-            {note}
-          </Text>
         </div>
         <ThemeIcon variant="light" size={44}>
           <Icon size={22} />
         </ThemeIcon>
       </Group>
+      <Text size="sm" c="dimmed">
+        {note}
+      </Text>
     </Card>
   );
 }

@@ -14,9 +14,8 @@
   grid-template-columns: repeat(auto-fit, minmax(12rem, 1fr));
 }
 
-@media (width >= 62em) {
+@media (width >= 75em) {
   .report {
-    grid-template-columns: 1fr 18rem;
-    align-items: start;
+    grid-template-columns: 1fr 20rem;
   }
 }

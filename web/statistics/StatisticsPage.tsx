@@ -1,3 +1,5 @@
+import { Text } from '@mantine/core';
+import { useFormats } from '@molaro/client/formats/useFormats';
 import { useStatistics } from '@molaro/client/queries/statistics';
 import { useNow } from '@molaro/client/useNow';
 import { defaultStatisticsRange } from '@molaro/core/api/statistics';
@@ -18,6 +20,7 @@ import { WeeksCard } from './WeeksCard';
 
 export function StatisticsPage() {
   const { t } = useTranslation();
+  const formats = useFormats();
   const today = clinicDateOf(useNow(), useClinicTimezone());
   const [{ from = '', to = '' }, change] = useAddressState();
   const range = findRangeProblem({ from, to })
@@ -27,7 +30,11 @@ export function StatisticsPage() {
 
   return (
     <Page title={t('statistics.title')}>
-      <PageHeader title={t('statistics.title')} />
+      <PageHeader title={t('statistics.title')}>
+        <Text c="dimmed" mt={4}>
+          {formats.fullDate(range.from)} – {formats.fullDate(range.to)}
+        </Text>
+      </PageHeader>
       <RangePicker
         today={today}
         range={range}

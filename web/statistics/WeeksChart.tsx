@@ -33,8 +33,10 @@ const axisLook = {
 
 // Declined and cancelled share a colour, which only a chip's label can tell apart.
 function barColour(status: AppointmentStatus): string {
-  const { stripe } = statusColours[status];
-  return status === 'declined' ? lighten(stripe, 0.55) : stripe;
+  return lighten(
+    statusColours[status].stripe,
+    status === 'declined' ? 0.7 : 0.3,
+  );
 }
 
 export function WeeksChart({ weeks }: { weeks: Week[] }) {
@@ -48,6 +50,7 @@ export function WeeksChart({ weeks }: { weeks: Week[] }) {
         height={360}
         data={weeks}
         maxBarSize={44}
+        margin={{ top: 12, right: 8 }}
         aria-label={t('statistics.perWeek')}
         desc={t('statistics.chartHint')}
       >
@@ -60,7 +63,7 @@ export function WeeksChart({ weeks }: { weeks: Week[] }) {
         />
         <YAxis {...axisLook} allowDecimals={false} width={32} />
         <Tooltip
-          cursor={{ fill: palette.inset }}
+          cursor={{ fill: palette.inset, stroke: 'none' }}
           content={({ label }) => (
             <WeekTooltip week={weeks.find(week => week.firstDay === label)} />
           )}
@@ -71,6 +74,7 @@ export function WeeksChart({ weeks }: { weeks: Week[] }) {
               key={status}
               dataKey={`counts.${status}`}
               fill={barColour(status)}
+              stroke={palette.card}
               isAnimationActive={false}
             />
           ))}
@@ -93,7 +97,7 @@ function WeekTooltip({ week }: { week: Week | undefined }) {
     return null;
   }
   return (
-    <Card role="status" withBorder padding="sm" miw={190}>
+    <Card role="status" withBorder padding="sm" w={240}>
       <Text size="sm" fw={600} c="bright" mb="xs">
         {week.name}
       </Text>

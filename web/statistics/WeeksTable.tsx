@@ -22,7 +22,9 @@ export function WeeksTable({ weeks }: { weeks: Week[] }) {
         <Table.Tbody>
           {weeks.map(week => (
             <Table.Tr key={week.weekStart}>
-              <Table.Th scope="row">{week.name}</Table.Th>
+              <Table.Th scope="row" fw={500}>
+                {week.name}
+              </Table.Th>
               {appointmentStatuses.map(status => (
                 <Table.Td key={status}>{week.counts[status]}</Table.Td>
               ))}

@@ -1,12 +1,12 @@
 import { createTranslator } from '@molaro/client/strings/translator';
 import { languages, type Language } from '@molaro/core/vocabulary';
 import type { Browser } from '@playwright/test';
-import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { startNetworkLink } from '../../../test/support/networkLink';
 import { buildWebClient } from '../../../test/web/support/buildWebClient';
 import { saveToken } from '../../../test/web/support/saveToken';
 import { startDemoServer } from '../../demoServer';
+import { findScenes, type ScreenshotOptions } from '../findScenes';
 import { tokenFor } from './tokenFor';
 import type { DemoServer, WebScene } from './WebScene';
 
@@ -18,20 +18,12 @@ const screens = {
 
 const SETTLING_TIME = 400;
 
-interface Options {
-  browser: Browser;
-  folder: string;
-  filter: string;
-}
-
 export async function takeWebScreenshots({
   browser,
   folder,
   filter,
-}: Options): Promise<void> {
-  const scenes = (await findScenes()).filter(({ name }) =>
-    name.includes(filter),
-  );
+}: ScreenshotOptions): Promise<void> {
+  const scenes = await findScenes<WebScene>('web', filter);
   if (scenes.length === 0) {
     return;
   }
@@ -49,18 +41,6 @@ export async function takeWebScreenshots({
     }
   }
   await remove();
-}
-
-async function findScenes(): Promise<WebScene[]> {
-  const found = [];
-  for (const file of await readdir(new URL('scenes', import.meta.url))) {
-    const { scenes }: { scenes: WebScene[] } = await import(`./scenes/${file}`);
-    const area = path.parse(file).name;
-    found.push(
-      ...scenes.map(scene => ({ ...scene, name: `web/${area}/${scene.name}` })),
-    );
-  }
-  return found;
 }
 
 interface Shot {
@@ -105,6 +85,11 @@ async function takeScene({
       await saveToken(page, token);
     }
     await page.goto(scene.path, { waitUntil: 'networkidle' });
+    await page.getByRole('main').waitFor();
+    await page
+      .getByLabel(t('common.loading'))
+      .first()
+      .waitFor({ state: 'hidden' });
     await scene.arrange?.({ page, t, server, goOffline });
     await page.waitForTimeout(SETTLING_TIME);
     await page.screenshot({ path: file, animations: 'disabled' });
