@@ -7,7 +7,7 @@ import { createBannerNotifications } from './bannerNotifications';
 import { DrawnMapView } from './DrawnMapView';
 import { HtmlDateTimePicker } from './HtmlDateTimePicker';
 
-export const TOKEN_KEY = 'keychain';
+const TOKEN_KEY = 'keychain';
 
 const storage: DeviceStorage = {
   getItem: async key => localStorage.getItem(key),
