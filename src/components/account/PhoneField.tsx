@@ -9,19 +9,21 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useMaskedInputProps } from 'react-native-mask-input';
-import { TextField } from '../common/TextField';
+import { TextField, type TextFieldProps } from '../common/TextField';
 import { phoneMask } from './phoneMask';
 
-interface Props<Values extends FieldValues, Output> {
+interface Props<
+  Values extends FieldValues,
+  Output,
+> extends Partial<TextFieldProps> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
-  hint: string;
 }
 
 export function PhoneField<Values extends FieldValues, Output>({
   control,
   name,
-  hint,
+  ...fieldProps
 }: Props<Values, Output>) {
   const { t } = useTranslation();
   const errorText = useErrorText();
@@ -48,11 +50,11 @@ export function PhoneField<Values extends FieldValues, Output>({
       ref={ref}
       label={t('common.phone')}
       placeholder={t('account.profile.phoneExample')}
-      hint={hint}
       error={errorText.ofField(fieldState.error)}
       inputMode="tel"
       autoComplete="tel"
       onBlur={showCountryCode}
+      {...fieldProps}
     />
   );
 }
