@@ -45,14 +45,14 @@ interface Preview {
   hasFailed: boolean;
 }
 
-/** The last message, which may still be in the outbox. */
+/** The last message, which may still be in the outbox. An unread one matters more. */
 function usePreview(conversation: Conversation): Preview {
   const { t } = useTranslation();
   const formats = useFormats();
   const unsent = useUnsentMessages(conversation).at(-1);
-  const { lastMessage, counterpart, timezone } = conversation;
+  const { lastMessage, counterpart, timezone, unread } = conversation;
 
-  if (unsent) {
+  if (unsent && unread === 0) {
     const delivery = deliveryOfUnsent(unsent);
     return {
       text: t('chat.ownPreview', { body: onOneLine(unsent.body) }),

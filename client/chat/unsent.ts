@@ -1,9 +1,11 @@
 import type { Conversation } from '@molaro/core/api/chat';
 import { MAX_MESSAGE_LENGTH } from '@molaro/core/limits';
 import { nanoid } from '@reduxjs/toolkit';
+import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { useClient } from '../clientContext';
 import { useClientSelector, type ClientState } from '../state/clientState';
+import { useErrorText } from '../strings/useErrorText';
 import {
   draftChanged,
   isSameWriter,
@@ -67,9 +69,16 @@ export function useUnsentMessages(conversation: Conversation): OutboxEntry[] {
   );
 }
 
-export function useFailedMessage(id: string) {
+export function useFailedMessage(id: string, refusal: string) {
   const { store } = useClient();
+  const { t } = useTranslation();
+  const errorText = useErrorText();
   return {
+    // The composer keeps a message within its length, which leaves only its characters to be wrong.
+    reason:
+      refusal === 'malformed'
+        ? t('chat.unsendable')
+        : errorText.ofCode(refusal),
     retry: () => store.dispatch(messageRetried(id)),
     remove: () => store.dispatch(messageRemoved(id)),
   };

@@ -38,6 +38,9 @@ export function useThread(conversation: Conversation, isOnScreen = true) {
     emptyHint: t(`chat.noMessagesHint.${ownRole}`),
     /** Also true when only unsent messages are shown, because the others didn't load. */
     hasEarlier: query.hasNextPage || query.data === undefined,
+    earlierLabel: t(
+      query.isFetchNextPageError ? 'common.retry' : 'chat.earlier',
+    ),
     /** Changes each time the user sends a message, which is when a thread scrolls to its end. */
     lastQueuedId: unsent.filter(entry => entry.refusal === null).at(-1)?.id,
     /** The separator above a day's first bubble. */

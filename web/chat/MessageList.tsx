@@ -63,7 +63,7 @@ export function MessageList({ conversation }: { conversation: Conversation }) {
               onClick={() => query.fetchNextPage()}
               className={classes.earlier}
             >
-              {t('chat.earlier')}
+              {thread.earlierLabel}
             </Button>
           )}
           {rows.map(row => (

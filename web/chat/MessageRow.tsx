@@ -1,7 +1,6 @@
 import { Button, Group, Text, VisuallyHidden } from '@mantine/core';
 import type { ThreadRow } from '@molaro/client/chat/threadRows';
 import { useFailedMessage } from '@molaro/client/chat/unsent';
-import { useErrorText } from '@molaro/client/strings/useErrorText';
 import { Check, CheckCheck, CircleAlert, Clock } from 'lucide-react';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -63,12 +62,11 @@ export const MessageRow = memo(function MessageRow({
 
 function Refusal({ messageId, code }: { messageId: string; code: string }) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
-  const { retry, remove } = useFailedMessage(messageId);
+  const { reason, retry, remove } = useFailedMessage(messageId, code);
   return (
     <Group gap="xs" justify="flex-end">
       <Text w="100%" size="xs" c="red" ta="right">
-        {errorText.ofCode(code)}
+        {reason}
       </Text>
       <Button variant="outline" color="red" size="sm" onClick={remove}>
         {t('common.remove')}

@@ -19,15 +19,8 @@ const KEEP_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
 export function MessageList({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation();
   const counterpartName = useCounterpartName(conversation);
-  const {
-    query,
-    rows,
-    lastQueuedId,
-    emptyHint,
-    hasEarlier,
-    dayAbove,
-    onNearTop,
-  } = useThread(conversation, useIsFocused());
+  const thread = useThread(conversation, useIsFocused());
+  const { query, rows, lastQueuedId } = thread;
   const list = useRef<FlatList<ThreadRow>>(null);
 
   useEffect(() => {
@@ -44,7 +37,7 @@ export function MessageList({ conversation }: { conversation: Conversation }) {
             <EmptyState
               drawing="chat"
               title={t('chat.noMessages')}
-              hint={emptyHint}
+              hint={thread.emptyHint}
             />
           )}
         </QueryView>
@@ -60,22 +53,22 @@ export function MessageList({ conversation }: { conversation: Conversation }) {
       renderItem={({ item }) => (
         <MessageRow
           row={item}
-          day={dayAbove(item)}
+          day={thread.dayAbove(item)}
           counterpartName={counterpartName}
         />
       )}
       ListFooterComponent={
-        hasEarlier ? (
+        thread.hasEarlier ? (
           <Button
             variant="plain"
             compact
-            label={t('chat.earlier')}
+            label={thread.earlierLabel}
             busy={query.isFetching}
             onPress={query.fetchNextPage}
           />
         ) : null
       }
-      onEndReached={onNearTop}
+      onEndReached={thread.onNearTop}
       maintainVisibleContentPosition={KEEP_POSITION}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -1,6 +1,5 @@
 import type { ThreadRow } from '@molaro/client/chat/threadRows';
 import { useFailedMessage } from '@molaro/client/chat/unsent';
-import { useErrorText } from '@molaro/client/strings/useErrorText';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -43,8 +42,7 @@ export const MessageRow = memo(function MessageRow({
 
 function Refusal({ messageId, code }: { messageId: string; code: string }) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
-  const { retry, remove } = useFailedMessage(messageId);
+  const { reason, retry, remove } = useFailedMessage(messageId, code);
   return (
     <>
       <AppText
@@ -53,7 +51,7 @@ function Refusal({ messageId, code }: { messageId: string; code: string }) {
         colour="dangerText"
         style={styles.reason}
       >
-        {errorText.ofCode(code)}
+        {reason}
       </AppText>
       <View style={styles.actions}>
         <Button

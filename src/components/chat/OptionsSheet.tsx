@@ -8,8 +8,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SettingsRow } from '../common/SettingsRow';
 import { Sheet } from '../common/Sheet';
-import { BlockDialog } from './BlockDialog';
-import { ReportDialog } from './ReportDialog';
+import { BlockForm } from './BlockForm';
+import { ReportForm } from './ReportForm';
 
 interface Props {
   conversation: Conversation;
@@ -20,22 +20,16 @@ export function OptionsSheet({ conversation, onClose }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const name = useCounterpartName(conversation);
-  const [dialog, setDialog] = useState<'block' | 'report' | null>(null);
+  const [choice, setChoice] = useState<'block' | 'report' | null>(null);
   const { id, dentistId, counterpart, blockedByMe } = conversation;
-  const dialogProps = {
-    conversationId: id,
-    name,
-    onDone: onClose,
-    onCancel: () => setDialog(null),
-  };
 
   function viewDentist() {
     onClose();
     navigation.navigate('DentistDetail', { dentistId });
   }
 
-  return (
-    <Sheet visible title={name} onClose={onClose}>
+  const options = (
+    <>
       {!counterpart.deleted && counterpart.id === dentistId && (
         <SettingsRow
           icon={UserRound}
@@ -48,17 +42,31 @@ export function OptionsSheet({ conversation, onClose }: Props) {
           danger
           icon={Ban}
           label={t('chat.block')}
-          onPress={() => setDialog('block')}
+          onPress={() => setChoice('block')}
         />
       )}
       <SettingsRow
         danger
         icon={Flag}
         label={t('chat.report')}
-        onPress={() => setDialog('report')}
+        onPress={() => setChoice('report')}
       />
-      {dialog === 'block' && <BlockDialog {...dialogProps} />}
-      {dialog === 'report' && <ReportDialog {...dialogProps} />}
+    </>
+  );
+
+  return (
+    <Sheet
+      visible
+      title={choice ? t(`chat.${choice}Title`, { name }) : name}
+      onClose={onClose}
+    >
+      {choice === null && options}
+      {choice === 'block' && (
+        <BlockForm conversationId={id} onClose={onClose} />
+      )}
+      {choice === 'report' && (
+        <ReportForm conversationId={id} onClose={onClose} />
+      )}
     </Sheet>
   );
 }

@@ -3,49 +3,34 @@ import { palette } from '@molaro/client/palette';
 import { reportReasons } from '@molaro/core/api/chat';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '../../styles/measures';
 import { AppText } from '../common/AppText';
-import { Dialog } from '../common/Dialog';
+import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
 import { FailureNotice } from '../common/FailureNotice';
 import { useToast } from '../common/Toast';
 import { Touchable } from '../common/Touchable';
 
 interface Props {
   conversationId: string;
-  name: string;
-  onDone(): void;
-  onCancel(): void;
+  onClose(): void;
 }
 
-export function ReportDialog({
-  conversationId,
-  name,
-  onDone,
-  onCancel,
-}: Props) {
+export function ReportForm({ conversationId, onClose }: Props) {
   const { t } = useTranslation();
   const toast = useToast();
   const report = useReportForm(conversationId, () => {
     toast(t('chat.reported'));
-    onDone();
+    onClose();
   });
 
   return (
-    <Dialog
-      visible
-      danger
-      icon={Flag}
-      title={t('chat.reportTitle', { name })}
-      message={t('chat.reportMessage')}
-      confirmLabel={t('chat.sendReport')}
-      onConfirm={report.send}
-      onClose={onCancel}
-      busy={report.isPending}
-      disabled={!report.canSend}
-    >
+    <>
+      <AppText variant="small" colour="secondary">
+        {t('chat.reportMessage')}
+      </AppText>
       <View role="radiogroup" aria-label={t('chat.reportReason')}>
         {reportReasons.map(reason => {
           const isChosen = reason === report.reason;
@@ -70,7 +55,21 @@ export function ReportDialog({
         })}
       </View>
       <FailureNotice error={report.error} />
-    </Dialog>
+      <ButtonRow>
+        <Button
+          variant="outlined"
+          label={t('common.cancel')}
+          onPress={onClose}
+        />
+        <Button
+          variant="danger"
+          label={t('chat.sendReport')}
+          onPress={report.send}
+          busy={report.isPending}
+          disabled={!report.canSend}
+        />
+      </ButtonRow>
+    </>
   );
 }
 
