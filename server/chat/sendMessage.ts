@@ -6,7 +6,7 @@ import { lockAccount } from '../accounts/users';
 import { makeChange, type Change } from '../change';
 import type { Context } from '../context';
 import { queueNotice } from '../notifications/queueNotice';
-import { addRecords } from '../patients/records';
+import { addRecords, loadRecord } from '../patients/records';
 import { badField, Refusal } from '../Refusal';
 import { lockThread, toMessage, type Thread } from './conversationView';
 
@@ -44,12 +44,8 @@ export function sendMessage(
     }
 
     const message = toMessage(inserted, thread);
-    if (sender.role === 'patient' && message.sequence === 1) {
-      await addRecords(
-        database,
-        thread.dentistId,
-        await lockAccount(database, sender.id),
-      );
+    if (message.sequence === 1) {
+      await introduce(change, thread, sender);
     }
     await tellRecipient(change, thread, sender, message);
     return message;
@@ -87,6 +83,23 @@ function refuseClosedThread(thread: Thread): void {
   }
   if (thread.blockedByDentist || thread.blockedByPatient) {
     throw new Refusal('conversation_blocked');
+  }
+}
+
+/** Writing makes a patient known to a dentist. A dentist can write first only to one they know. */
+async function introduce(
+  { database }: Change,
+  { dentistId, patientId }: Thread,
+  sender: Party,
+): Promise<void> {
+  if (sender.role === 'patient') {
+    await addRecords(
+      database,
+      dentistId,
+      await lockAccount(database, patientId),
+    );
+  } else {
+    await loadRecord(database, dentistId, patientId);
   }
 }
 

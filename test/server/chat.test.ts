@@ -52,6 +52,15 @@ chatTest(
   },
 );
 
+chatTest(
+  'a dentist cannot write to a stranger who only opened the conversation',
+  async ({ chat }) => {
+    expect((await chat.dentist.send(chat.id, 'Hello')).error.code).toBe(
+      'not_found',
+    );
+  },
+);
+
 chatTest('two senders may use the same id', async ({ chat, patient }) => {
   await chat.patient.send(chat.id, 'Question', '1');
   await chat.dentist.send(chat.id, 'Answer', '1');

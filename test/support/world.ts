@@ -19,6 +19,8 @@ export interface WorldOptions {
 
 export type World = Awaited<ReturnType<typeof startWorld>>;
 
+const DEADLOCK = '40P01';
+
 // Children before parents. Deleting from small tables is far quicker than truncating them.
 const TABLES = [
   'notification_logs',
@@ -73,6 +75,22 @@ export async function startWorld({
   const sql = async (text: string, values?: unknown[]) =>
     (await pool.query(text, values)).rows;
 
+  async function emptyTables() {
+    try {
+      await sql(`
+        lock table ${TABLES.join()} in exclusive mode;
+        select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs));
+        ${TABLES.map(table => `delete from ${table};`).join('')}
+      `);
+    } catch (error) {
+      // A write that an app sent just before it closed can still be running.
+      if (error.code !== DEADLOCK) {
+        throw error;
+      }
+      await emptyTables();
+    }
+  }
+
   return {
     url,
     sql,
@@ -104,10 +122,7 @@ export async function startWorld({
 
     async reset() {
       server.context.sockets.local.disconnectSockets();
-      await sql(`
-        select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs));
-        ${TABLES.map(table => `delete from ${table};`).join('')}
-      `);
+      await emptyTables();
       now = START_OF_TEST;
       Object.assign(smsSender, new FakeSmsSender());
       Object.assign(pushSender, { sent: [], isDown: false });
