@@ -1,6 +1,7 @@
 import type { DateRange } from '@molaro/core/api/dateRange';
 import {
   addDays,
+  clinicDateOf,
   clinicTimeOf,
   intervalOfDates,
   minuteOfDay,
@@ -53,6 +54,22 @@ export function partOn(
   };
 }
 
+/** The column and the minute of an instant, if a grid of these dates and hours shows it. */
+export function placeOf(
+  instant: Date,
+  {
+    schedule,
+    dates,
+    hours,
+  }: { schedule: Schedule; dates: string[]; hours: DayPart },
+) {
+  const day = dates.indexOf(clinicDateOf(instant, schedule.timezone));
+  const minute = minuteOfDay(clinicTimeOf(instant, schedule.timezone));
+  return day >= 0 && hours.start <= minute && minute < hours.end
+    ? { day, minute }
+    : undefined;
+}
+
 /** From the week's earliest opening to its latest closing. */
 export function workingDayOf({ workingHours }: Schedule): DayPart {
   const ranges = workingHours.map(({ start, end }) => ({
@@ -80,6 +97,11 @@ export function visibleHours(
     start: Math.max(0, (Math.floor(start / 60) - 1) * 60),
     end: Math.min(MINUTES_IN_DAY, (Math.ceil(end / 60) + 1) * 60),
   };
+}
+
+/** Where the grid opens: on the day's first business, but not in the middle of the night. */
+export function openingMinuteOf(hours: DayPart, schedule: Schedule): number {
+  return hours.start === 0 ? workingDayOf(schedule).start : hours.start + 60;
 }
 
 /** A drag moves by quarter hours, unless those would miss this dentist's slots. */

@@ -1,13 +1,8 @@
 import { blockBody, type Block } from '@molaro/core/api/calendar';
 import { dateField } from '@molaro/core/api/fields';
 import { timeField } from '@molaro/core/api/workingHours';
-import {
-  clinicDateOf,
-  clinicTimeOf,
-  instantOf,
-  intervalOfDates,
-} from '@molaro/core/clinicTime';
-import { isoTimesOf } from '@molaro/core/intervals';
+import { clinicDateOf, clinicTimeOf, instantOf } from '@molaro/core/clinicTime';
+import { toIsoString } from '@molaro/core/time';
 import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
 import * as z from 'zod';
 import { ApiError } from '../connection/ApiError';
@@ -18,30 +13,49 @@ import { useCalendarWords } from './useCalendarWords';
 import { useSchedule } from './useSchedule';
 import { timesOf, type TimeDraft } from './visitTime';
 
-const edgeSchema = z.object({ date: dateField, time: timeField });
-
-// The fields are named as in the API's schema, so that its objections land on them.
-const fieldsSchema = z.object({
-  isWholeDays: z.boolean(),
-  startAt: edgeSchema,
-  endAt: edgeSchema,
-  note: z.string(),
-});
-type Fields = z.output<typeof fieldsSchema>;
-
 export const blockEdges = ['start', 'end'] as const;
 
-function bodyOf(
-  { isWholeDays, startAt, endAt, note }: Fields,
-  timezone: string,
-): z.input<typeof blockBody> {
-  const interval = isWholeDays
-    ? intervalOfDates(startAt.date, endAt.date, timezone)
-    : {
-        start: instantOf(startAt.date, startAt.time, timezone),
-        end: instantOf(endAt.date, endAt.time, timezone),
-      };
-  return { ...isoTimesOf(interval), note };
+// Named as in the API's schema, so that its objections land on these fields.
+interface Fields {
+  isWholeDays: boolean;
+  startAt: { date: string; time: string };
+  endAt: { date: string; time: string };
+  note: string;
+}
+
+function stretchedToWholeDays(fields: Fields): Fields {
+  return {
+    ...fields,
+    startAt: { ...fields.startAt, time: '00:00' },
+    endAt: { ...fields.endAt, time: '24:00' },
+  };
+}
+
+function formSchemaFor(timezone: string) {
+  const edge = z
+    .object({ date: dateField, time: timeField })
+    .transform(({ date, time }) =>
+      toIsoString(instantOf(date, time, timezone)),
+    );
+  return z
+    .custom<Fields>()
+    .overwrite(fields =>
+      fields.isWholeDays ? stretchedToWholeDays(fields) : fields,
+    )
+    .pipe(
+      z.object({
+        isWholeDays: z.boolean(),
+        startAt: edge,
+        endAt: edge,
+        note: z.string(),
+      }),
+    )
+    .transform(({ startAt, endAt, note }): z.input<typeof blockBody> => ({
+      startAt,
+      endAt,
+      note,
+    }))
+    .pipe(blockBody);
 }
 
 function errorsOf(edge: FieldErrors<Fields>['startAt']) {
@@ -63,11 +77,7 @@ export function useBlockForm(
   const { endAt } = timesOf({ date, time, minutes }, timezone);
   const save = useBlockTime();
   const form = useForm({
-    resolver: formResolver(
-      fieldsSchema
-        .transform(fields => bodyOf(fields, timezone))
-        .pipe(blockBody),
-    ),
+    resolver: formResolver(formSchemaFor(timezone)),
     defaultValues: {
       isWholeDays: false,
       startAt: { date, time },

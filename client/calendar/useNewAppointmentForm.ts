@@ -2,7 +2,7 @@ import {
   newAppointmentBody,
   type Appointment,
 } from '@molaro/core/api/appointments';
-import { nameField } from '@molaro/core/api/fields';
+import { nameField, problem } from '@molaro/core/api/fields';
 import { patientSchema, type Patient } from '@molaro/core/api/patients';
 import { useForm, useWatch } from 'react-hook-form';
 import { formResolver } from '../formResolver';
@@ -17,7 +17,8 @@ const formSchema = newAppointmentBody
     ...visitTimeSchema.shape,
     /** Without one, `name` and `walkInPhone` make a new walk-in. */
     patient: patientSchema.nullable(),
-    name: nameField,
+    // The same field searches by phone, and a number that found nobody is no name.
+    name: nameField.regex(/[^\d\s+().-]/, problem('invalid')),
   });
 
 export interface AppointmentDraft extends TimeDraft {

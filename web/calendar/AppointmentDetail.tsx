@@ -1,13 +1,10 @@
-import { Anchor, Button, Divider, Group, Stack, Textarea } from '@mantine/core';
+import { Anchor, Button, Divider, Group, Stack } from '@mantine/core';
 import { useDecisions } from '@molaro/client/calendar/decisions';
 import { useCalendarWords } from '@molaro/client/calendar/useCalendarWords';
-import { useNoteForm } from '@molaro/client/calendar/useNoteForm';
 import { useIsOffline } from '@molaro/client/state/clientState';
-import { useErrorText } from '@molaro/client/strings/useErrorText';
 import { useNow } from '@molaro/client/useNow';
 import type { Appointment } from '@molaro/core/api/appointments';
 import { allowedActions } from '@molaro/core/appointmentRules';
-import { MAX_NOTE_LENGTH } from '@molaro/core/limits';
 import { Cake, Info, MessageSquareText } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,10 +18,10 @@ import { AppointmentFacts } from './AppointmentFacts';
 import { DecisionDialog } from './DecisionDialog';
 import { Fact } from './Fact';
 import { FormDialog } from './FormDialog';
+import { NoteForm } from './NoteForm';
 import { PatientLine } from './PatientLine';
 import { PatientLinks } from './PatientLinks';
 import { RescheduleDialog } from './RescheduleDialog';
-import { SubmitButton } from './SubmitButton';
 import { Warning } from './Warning';
 
 interface Props {
@@ -36,23 +33,17 @@ interface Props {
 export function AppointmentDetail({ appointment, onMoved, onClose }: Props) {
   const { t } = useTranslation();
   const words = useCalendarWords();
-  const errorText = useErrorText();
   const isOffline = useIsOffline();
   const { showSuccess } = useToasts();
   const decisions = useDecisions(showSuccess);
-  const note = useNoteForm(appointment, () =>
-    showSuccess(t('calendar.noteSaved')),
-  );
   const [isRescheduling, setIsRescheduling] = useState(false);
   const allowed = allowedActions(appointment, 'dentist', useNow());
   const { patient, status, moveRequestId } = appointment;
-  const { isDirty, errors } = note.form.formState;
 
   return (
     <>
       <FormDialog
         title={t('calendar.appointment')}
-        hasChanges={isDirty}
         isCovered={isRescheduling || decisions.unconfirmed !== null}
         onClose={onClose}
       >
@@ -112,26 +103,7 @@ export function AppointmentDetail({ appointment, onMoved, onClose }: Props) {
             </Group>
           )}
           <Divider />
-          <Stack component="form" gap="xs" onSubmit={note.submit}>
-            <Textarea
-              label={t('patients.privateNote')}
-              placeholder={t('calendar.noteHint')}
-              autosize
-              minRows={2}
-              maxRows={8}
-              maxLength={MAX_NOTE_LENGTH}
-              error={errorText.ofField(errors.dentistNote)}
-              {...note.form.register('dentistNote')}
-            />
-            <FailureAlert error={note.save.error} />
-            <SubmitButton
-              size="sm"
-              disabled={!isDirty}
-              loading={note.save.isPending}
-            >
-              {t('calendar.saveNote')}
-            </SubmitButton>
-          </Stack>
+          <NoteForm appointment={appointment} />
         </Stack>
       </FormDialog>
       {decisions.unconfirmed && (

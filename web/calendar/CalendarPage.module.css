@@ -13,3 +13,8 @@
     grid-template: max(24rem, 62vh) auto / minmax(0, 1fr);
   }
 }
+
+/* As wide as the longest dates, so the arrows stay under the pointer while it pages. */
+.header h1 {
+  flex-basis: 17rem;
+}

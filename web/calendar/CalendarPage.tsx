@@ -46,11 +46,13 @@ export function CalendarPage() {
 
   return (
     <Page title={t('common.calendar')}>
-      <CalendarHeader
-        address={address}
-        onBlock={() => setForm({ kind: 'block', draft: thisDay })}
-        onBook={() => setForm({ kind: 'appointment', draft: thisDay })}
-      />
+      <div className={classes.header}>
+        <CalendarHeader
+          address={address}
+          onBlock={() => setForm({ kind: 'block', draft: thisDay })}
+          onBook={() => setForm({ kind: 'appointment', draft: thisDay })}
+        />
+      </div>
       <div className={classes.columns}>
         <CalendarCard
           address={address}

@@ -1,8 +1,6 @@
 import { Modal } from '@mantine/core';
-import { PencilOff } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../common/ConfirmDialog';
+import { DiscardDialog } from '../settings/DiscardDialog';
 import { useReturnFocus } from './useReturnFocus';
 
 interface Props {
@@ -22,7 +20,6 @@ export function FormDialog({
   onClose,
   children,
 }: Props) {
-  const { t } = useTranslation();
   const [isAsking, setIsAsking] = useState(false);
   useReturnFocus();
   return (
@@ -31,22 +28,15 @@ export function FormDialog({
         opened
         title={title}
         size={560}
+        centered={false}
         closeOnEscape={!isCovered && !isAsking}
         onClose={hasChanges ? () => setIsAsking(true) : onClose}
       >
         {children}
       </Modal>
-      <ConfirmDialog
-        opened={isAsking}
-        isDestructive
-        icon={PencilOff}
-        title={t('common.discardTitle')}
-        message={t('common.discardMessage')}
-        cancelLabel={t('common.keepEditing')}
-        confirmLabel={t('common.discard')}
-        onConfirm={onClose}
-        onClose={() => setIsAsking(false)}
-      />
+      {isAsking && (
+        <DiscardDialog onKeep={() => setIsAsking(false)} onDiscard={onClose} />
+      )}
     </>
   );
 }

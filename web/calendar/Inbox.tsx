@@ -1,7 +1,19 @@
-import { Card, SimpleGrid, Stack, Text, Title } from '@mantine/core';
+import {
+  Anchor,
+  Card,
+  Group,
+  SimpleGrid,
+  Stack,
+  Text,
+  Title,
+} from '@mantine/core';
 import { useDecisions } from '@molaro/client/calendar/decisions';
 import { useCalendarWords } from '@molaro/client/calendar/useCalendarWords';
-import { inboxLists, useInbox } from '@molaro/client/calendar/useInbox';
+import {
+  inboxLists,
+  useInbox,
+  type InboxList,
+} from '@molaro/client/calendar/useInbox';
 import type { Appointment } from '@molaro/core/api/appointments';
 import { useTranslation } from 'react-i18next';
 import { FailureAlert } from '../common/FailureAlert';
@@ -16,6 +28,9 @@ export function Inbox({ onOpen }: { onOpen(appointment: Appointment): void }) {
   const words = useCalendarWords();
   const inbox = useInbox();
   const decisions = useDecisions(useToasts().showSuccess);
+  const titleOf = (list: InboxList) =>
+    words.counted(t(`calendar.${list}.title`), inbox[list]);
+  const haveBothCards = inboxLists.every(list => inbox[list].data?.length);
 
   return (
     <Stack className={classes.inbox}>
@@ -27,13 +42,21 @@ export function Inbox({ onOpen }: { onOpen(appointment: Appointment): void }) {
       {inboxLists.map(list => (
         <Stack
           key={list}
+          id={list}
           component="section"
           gap="xs"
           aria-label={t(`calendar.${list}.title`)}
         >
-          <Title order={2} size="h3">
-            {words.counted(t(`calendar.${list}.title`), inbox[list])}
-          </Title>
+          <Group justify="space-between">
+            <Title order={2} size="h3">
+              {titleOf(list)}
+            </Title>
+            {list === 'requests' && haveBothCards && (
+              <Anchor href="#toMark" size="sm" fw={600}>
+                {titleOf('toMark')}
+              </Anchor>
+            )}
+          </Group>
           <PagedView
             query={inbox[list]}
             empty={

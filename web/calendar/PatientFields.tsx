@@ -48,7 +48,7 @@ export function PatientFields({ booking }: { booking: NewAppointmentForm }) {
     <>
       <Combobox
         store={combobox}
-        shadow="sm"
+        shadow="xl"
         onOptionSubmit={id => {
           combobox.closeDropdown();
           choosePatient(matches.find(match => match.id === id) ?? null);

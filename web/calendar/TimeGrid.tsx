@@ -10,9 +10,10 @@ import type { Entry, Move } from '@molaro/client/calendar/entries';
 import {
   dragStepOf,
   LONG_PRESS,
+  openingMinuteOf,
+  placeOf,
   timeAt,
   visibleHours,
-  workingDayOf,
 } from '@molaro/client/calendar/grid';
 import { useSchedule } from '@molaro/client/calendar/useSchedule';
 import { visitTimeOf, type TimeDraft } from '@molaro/client/calendar/visitTime';
@@ -31,6 +32,8 @@ import { useTranslation } from 'react-i18next';
 import { EntryText } from './EntryText';
 import { entryOf, startAround, timesOnGrid, toEvent } from './gridEvents';
 import { gridLook } from './gridLook';
+
+const MINUTES_ABOVE_NOW = 5 * 60;
 
 const plugins = [timeGridPlugin, interactionPlugin];
 const locales = [romanian];
@@ -63,6 +66,8 @@ export function TimeGrid({
     daysBetween(days.from, days.to) + 1,
   );
   const hours = visibleHours(dates, entries, schedule);
+  const nowMinute =
+    placeOf(clock.now(), { schedule, dates, hours })?.minute ?? 0;
 
   const events = useMemo(
     () => entries.map(entry => toEvent(entry, clock.now(), isOffline)),
@@ -112,7 +117,12 @@ export function TimeGrid({
       visibleRange={{ start: days.from, end: addDays(days.to, 1) }}
       slotMinTime={timeAt(hours.start)}
       slotMaxTime={timeAt(hours.end)}
-      scrollTime={timeAt(workingDayOf(schedule).start)}
+      scrollTime={timeAt(
+        Math.max(
+          openingMinuteOf(hours, schedule),
+          nowMinute - MINUTES_ABOVE_NOW,
+        ),
+      )}
       snapDuration={timeAt(dragStepOf(schedule))}
       businessHours={businessHours}
       dayHeaderContent={({ date }) => dayName(date)}

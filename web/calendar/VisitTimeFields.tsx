@@ -1,6 +1,5 @@
 import {
   Chip,
-  Group,
   Input,
   NativeSelect,
   SimpleGrid,
@@ -12,6 +11,7 @@ import { useFormats } from '@molaro/client/formats/useFormats';
 import { useErrorText } from '@molaro/client/strings/useErrorText';
 import { useTranslation } from 'react-i18next';
 import { TimeInput } from './TimeInput';
+import classes from './VisitTimeFields.module.css';
 import { Warning } from './Warning';
 
 export function VisitTimeFields({ movedId }: { movedId?: string }) {
@@ -50,10 +50,11 @@ export function VisitTimeFields({ movedId }: { movedId?: string }) {
       {warning && <Warning>{warning}</Warning>}
       {freeTimes && (
         <Input.Wrapper label={t('calendar.freeTimes')} labelElement="div">
-          <Group
+          <SimpleGrid
+            minColWidth="4rem"
             role="radiogroup"
             aria-label={t('calendar.freeTimes')}
-            gap="xs"
+            spacing={6}
           >
             <Chip.Group value={time.field.value} onChange={time.field.onChange}>
               {freeTimes.map(free => (
@@ -61,14 +62,14 @@ export function VisitTimeFields({ movedId }: { movedId?: string }) {
                   key={free}
                   name="freeTime"
                   value={free}
-                  size="md"
+                  classNames={{ label: classes.freeTime }}
                   icon={null}
                 >
                   {free}
                 </Chip>
               ))}
             </Chip.Group>
-          </Group>
+          </SimpleGrid>
           {freeTimes.length === 0 && (
             <Text size="sm" c="dimmed">
               {t('calendar.noFreeTimes')}

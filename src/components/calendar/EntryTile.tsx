@@ -15,19 +15,26 @@ import { Touchable } from '../common/Touchable';
 import { topOf, type Grid, type Tile } from './gridLayout';
 import { Hatching } from './Hatching';
 import { NarrowTileText, TileText } from './TileText';
+import type { EdgeScroll } from './useEdgeScroll';
 import { useTileDrag } from './useTileDrag';
 
 interface Props {
   tile: Tile;
   grid: Grid;
+  edgeScroll: EdgeScroll;
   onOpen(entry: Entry): void;
   onDrop(move: Move): void;
 }
 
-export function EntryTile({ tile, grid, onOpen, onDrop }: Props) {
+export function EntryTile({ tile, grid, edgeScroll, onOpen, onDrop }: Props) {
   const { entry } = tile;
   const words = useCalendarWords();
-  const { gesture, offset, target } = useTileDrag(tile, grid, onDrop);
+  const { gesture, offset, target } = useTileDrag(
+    tile,
+    grid,
+    edgeScroll,
+    onDrop,
+  );
   const { fill, stripe } = coloursOf(entry);
   const isNarrow = grid.dates.length > 1;
   const width = grid.dayWidth / tile.lanes;
@@ -58,7 +65,7 @@ export function EntryTile({ tile, grid, onOpen, onDrop }: Props) {
           {isNarrow ? (
             <NarrowTileText entry={entry} height={height} />
           ) : (
-            <TileText entry={entry} height={height} />
+            <TileText entry={{ ...entry, ...target }} height={height} />
           )}
         </Touchable>
       </GestureDetector>

@@ -7,9 +7,11 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../common/Button';
+import { Card } from '../common/Card';
 import { DiscardDialog } from '../common/DiscardDialog';
 import { FailureNotice } from '../common/FailureNotice';
 import { FormTextField } from '../common/FormTextField';
+import { InsetNote } from '../common/InsetNote';
 import { SettingsRow } from '../common/SettingsRow';
 import { Sheet } from '../common/Sheet';
 import { useToast } from '../common/Toast';
@@ -23,12 +25,28 @@ export function NoteCard({ appointment }: Props) {
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
-      <SettingsRow
-        icon={NotebookPen}
-        label={t('patients.privateNote')}
-        hint={appointment.dentistNote ?? t('calendar.noteHint')}
-        onPress={() => setIsEditing(true)}
-      />
+      {appointment.dentistNote ? (
+        <Card>
+          <InsetNote
+            label={t('patients.privateNote')}
+            text={appointment.dentistNote}
+          />
+          <Button
+            compact
+            variant="outlined"
+            icon={NotebookPen}
+            label={t('common.edit')}
+            onPress={() => setIsEditing(true)}
+          />
+        </Card>
+      ) : (
+        <SettingsRow
+          icon={NotebookPen}
+          label={t('patients.privateNote')}
+          hint={t('calendar.noteHint')}
+          onPress={() => setIsEditing(true)}
+        />
+      )}
       {isEditing && (
         <NoteSheet
           appointment={appointment}

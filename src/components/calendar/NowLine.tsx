@@ -1,7 +1,8 @@
+import { placeOf } from '@molaro/client/calendar/grid';
 import { palette } from '@molaro/client/palette';
 import { useNow } from '@molaro/client/useNow';
 import { StyleSheet, View } from 'react-native';
-import { placeOf, topOf, type Grid } from './gridLayout';
+import { topOf, type Grid } from './gridLayout';
 
 export function NowLine({ grid }: { grid: Grid }) {
   const place = placeOf(useNow(), grid);

@@ -7,6 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { PhoneField } from '../account/PhoneField';
 import { FormTextField } from '../common/FormTextField';
 import { IconButton } from '../common/IconButton';
 import { PersonRow } from '../common/PersonRow';
@@ -60,12 +61,12 @@ export function PatientFields({ booking }: { booking: NewAppointmentForm }) {
           <PersonRow name={words.name(match)} detail={words.identity(match)} />
         </Touchable>
       ))}
-      <FormTextField
+      <PhoneField
         control={control}
         name="walkInPhone"
         label={t('calendar.walkInPhone')}
         hint={t('calendar.walkInPhoneHint')}
-        inputMode="tel"
+
         autoComplete="off"
       />
     </>

@@ -1,5 +1,9 @@
 import type { Entry, Move } from '@molaro/client/calendar/entries';
-import { visibleHours, workingDayOf } from '@molaro/client/calendar/grid';
+import {
+  openingMinuteOf,
+  placeOf,
+  visibleHours,
+} from '@molaro/client/calendar/grid';
 import { useSchedule } from '@molaro/client/calendar/useSchedule';
 import type { TimeDraft } from '@molaro/client/calendar/visitTime';
 import { useClient } from '@molaro/client/clientContext';
@@ -18,10 +22,11 @@ import { AppText } from '../common/AppText';
 import { EntryTile } from './EntryTile';
 import { FLOATING_BUTTONS_ROOM } from './FloatingButtons';
 import { GridBackground } from './GridBackground';
-import { placeOf, tilesOf, topOf, type Grid } from './gridLayout';
+import { tilesOf, topOf, type Grid } from './gridLayout';
 import { AXIS_WIDTH, HourLines } from './HourLines';
 import { NowLine } from './NowLine';
 import { StatusLegend } from './StatusLegend';
+import { useEdgeScroll } from './useEdgeScroll';
 
 /** A slot, or half an hour of a longer one, is high enough for a thumb. */
 const SLOT_HEIGHT = sizes.touch + 2;
@@ -49,6 +54,7 @@ export function TimeGrid({
   const schedule = useSchedule();
   const window = useWindowDimensions();
   const scroller = useRef<ScrollView>(null);
+  const { scrollProps, edgeScroll } = useEdgeScroll(scroller);
   const [daysWidth, setDaysWidth] = useState(window.width - AXIS_WIDTH);
   const scale = Math.min(Math.max(window.fontScale, 1), TIGHT_FONT_SCALE);
   const grid: Grid = {
@@ -64,7 +70,9 @@ export function TimeGrid({
       ? minuteOfDay(focus.time)
       : placeOf(clock.now(), grid)?.minute;
     const minute =
-      wanted === undefined ? workingDayOf(schedule).start - 10 : wanted - 60;
+      wanted === undefined
+        ? openingMinuteOf(grid.hours, schedule)
+        : wanted - 60;
     scroller.current?.scrollTo({
       y: Math.max(0, topOf(minute, grid)),
       animated: false,
@@ -76,7 +84,7 @@ export function TimeGrid({
   );
 
   return (
-    <ScrollView ref={scroller}>
+    <ScrollView ref={scroller} {...scrollProps}>
       <View style={styles.days}>
         <GridBackground grid={grid} onEmptyTime={onEmptyTime} />
         <HourLines grid={grid} />
@@ -90,6 +98,7 @@ export function TimeGrid({
             <EntryTile
               key={`${tile.entry.id} ${tile.day}`}
               tile={tile}
+              edgeScroll={edgeScroll}
               grid={grid}
               onOpen={onOpen}
               onDrop={onDrop}

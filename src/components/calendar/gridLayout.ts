@@ -10,13 +10,7 @@ import {
   type DayPart,
 } from '@molaro/client/calendar/grid';
 import { timesOf, visitTimeOf } from '@molaro/client/calendar/visitTime';
-import {
-  addDays,
-  clinicDateOf,
-  clinicTimeOf,
-  minuteOfDay,
-  weekdayOf,
-} from '@molaro/core/clinicTime';
+import { addDays, minuteOfDay, weekdayOf } from '@molaro/core/clinicTime';
 import { overlaps } from '@molaro/core/intervals';
 import type { Schedule } from '@molaro/core/slots';
 
@@ -41,15 +35,6 @@ export interface Tile extends DayPart {
 
 export function topOf(minute: number, { hours, minuteHeight }: Grid): number {
   return (minute - hours.start) * minuteHeight;
-}
-
-/** The column and the minute of an instant, if the grid shows it. */
-export function placeOf(instant: Date, { schedule, dates, hours }: Grid) {
-  const day = dates.indexOf(clinicDateOf(instant, schedule.timezone));
-  const minute = minuteOfDay(clinicTimeOf(instant, schedule.timezone));
-  return day >= 0 && hours.start <= minute && minute < hours.end
-    ? { day, minute }
-    : undefined;
 }
 
 /** What can be tapped behind the entries: the dentist's slots, and half hours outside them. */
@@ -94,18 +79,17 @@ export function tilesOf(entries: Entry[], grid: Grid): Tile[] {
 /** Where a tile's appointment would be if it were dropped after this much dragging. */
 export function timesAfterDrag(
   tile: Tile,
-  drag: { translationX: number; translationY: number },
+  drag: { x: number; y: number },
   grid: Grid,
 ): Times {
   const { schedule, hours, dates } = grid;
   const step = dragStepOf(schedule);
   const days = within(
-    Math.round(drag.translationX / grid.dayWidth),
+    Math.round(drag.x / grid.dayWidth),
     -tile.day,
     dates.length - 1 - tile.day,
   );
-  const minutes =
-    Math.round(drag.translationY / grid.minuteHeight / step) * step;
+  const minutes = Math.round(drag.y / grid.minuteHeight / step) * step;
   const visit = visitTimeOf(tile.entry, schedule.timezone);
   const time = timeAt(
     within(tile.start + minutes, hours.start, hours.end - step),

@@ -6,13 +6,18 @@ import { allowedActions } from '@molaro/core/appointmentRules';
 import { clinicDateOf } from '@molaro/core/clinicTime';
 import { useState } from 'react';
 import { Animated } from 'react-native';
-import { usePanGesture } from 'react-native-gesture-handler';
+import {
+  usePanGesture,
+  type PanGestureActiveEvent,
+} from 'react-native-gesture-handler';
 import { timesAfterDrag, type Grid, type Tile } from './gridLayout';
+import type { EdgeScroll } from './useEdgeScroll';
 
 /** All of a drag's state stays in its tile, so the grid is not drawn again until the drop. */
 export function useTileDrag(
   tile: Tile,
   grid: Grid,
+  edgeScroll: EdgeScroll,
   onDrop: (move: Move) => void,
 ) {
   const { entry } = tile;
@@ -28,24 +33,35 @@ export function useTileDrag(
     entry.kind === 'appointment' &&
     allowedActions(entry, 'dentist', clock.now()).reschedule;
 
+  const distanceOf = (drag: PanGestureActiveEvent) => ({
+    x: grid.dates.length > 1 ? drag.translationX : 0,
+    y: drag.translationY + edgeScroll.distance(),
+  });
+
+  function follow(drag: PanGestureActiveEvent) {
+    const to = timesAfterDrag(tile, distanceOf(drag), grid);
+    offset.setValue(distanceOf(drag));
+    setTarget(shown => (shown?.startAt === to.startAt ? shown : to));
+  }
+
   const gesture = usePanGesture({
     testID: `drag-${entry.id}`,
     enabled: canMove && startsHere && !isOffline,
     activateAfterLongPress: LONG_PRESS,
-    onActivate: () => setTarget(entry),
+    onActivate: () => {
+      edgeScroll.start();
+      setTarget(entry);
+    },
     onUpdate: drag => {
-      offset.setValue({
-        x: grid.dates.length > 1 ? drag.translationX : 0,
-        y: drag.translationY,
-      });
-      const to = timesAfterDrag(tile, drag, grid);
-      setTarget(shown => (shown?.startAt === to.startAt ? shown : to));
+      follow(drag);
+      edgeScroll.follow(drag, () => follow(drag));
     },
     onDeactivate: drag => {
-      const to = timesAfterDrag(tile, drag, grid);
+      const to = timesAfterDrag(tile, distanceOf(drag), grid);
       if (canMove && !drag.canceled && to.startAt !== entry.startAt) {
         onDrop({ appointment: entry, to });
       }
+      edgeScroll.stop();
       setTarget(null);
       offset.setValue({ x: 0, y: 0 });
     },

@@ -41,7 +41,7 @@ async function dragRequest(stage: Stage) {
   await page.getByRole('button', { name: /^Andrei Toma,/ }).hover();
   await page.mouse.down();
   await page.getByText('11:00', { exact: true }).nth(1).waitFor();
-  await page.mouse.move(200, 610, { steps: 5 });
+  await page.getByText('Supplier visit').hover({ force: true });
 }
 
 export const scenes: Scene[] = [

@@ -5,16 +5,17 @@ type Stage = Parameters<Required<WebScene>['arrange']>[0];
 // The demo's stories fall on the next few working days, whatever today is.
 const path = 'calendar?view=sevenDays';
 
+const loaded = ({ page }: Stage) => page.locator('[aria-busy=false]').waitFor();
 const press = ({ page }: Stage, name: string | RegExp) =>
   page.getByRole('button', { name }).first().click();
 const request = ({ t }: Stage) =>
   new RegExp(`^Andrei Toma, .*${t('status.requested')}`);
 
 export const scenes: WebScene[] = [
-  { name: 'week', path: 'calendar' },
-  { name: 'day', path: 'calendar?view=day' },
-  { name: 'seven-days', path: `${path}&cancelled=shown` },
-  { name: 'empty', path: 'calendar', login: 'newDentist' },
+  { name: 'week', path: 'calendar', arrange: loaded },
+  { name: 'day', path: 'calendar?view=day', arrange: loaded },
+  { name: 'seven-days', path: `${path}&cancelled=shown`, arrange: loaded },
+  { name: 'empty', path: 'calendar', login: 'newDentist', arrange: loaded },
   {
     name: 'offline',
     path,
@@ -72,7 +73,7 @@ export const scenes: WebScene[] = [
       await page.getByRole('article').getByRole('button').first().click();
       await press(stage, t('common.close'));
       await press(stage, t('calendar.block.action'));
-      await page.getByText(t('calendar.block.wholeDays')).click();
+      await page.getByLabel(t('calendar.block.wholeDays')).check();
       await page.getByLabel(t('calendar.block.note')).press('Enter');
       await page.getByText(t('calendar.block.inTheWay')).waitFor();
     },
