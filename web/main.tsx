@@ -1,6 +1,5 @@
 import './configureZod';
-import '@mantine/core/styles.layer.css';
-import '@mantine/notifications/styles.layer.css';
+import './styles/firstPage.css';
 import './styles/global.css';
 import { createClient } from '@molaro/client/createClient';
 import { createRoot } from 'react-dom/client';

@@ -1,16 +1,8 @@
-import { Anchor, Group, Stack, Text } from '@mantine/core';
-import { palette } from '@molaro/client/palette';
+import { Anchor, Stack } from '@mantine/core';
 import type { PatientDetail } from '@molaro/core/api/patients';
-import {
-  Cake,
-  CalendarClock,
-  CircleCheck,
-  History,
-  Phone,
-  type LucideIcon,
-} from 'lucide-react';
-import type { ReactNode } from 'react';
+import { Cake, CalendarClock, CircleCheck, History, Phone } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
+import { Fact } from '../common/Fact';
 import { SectionCard } from '../common/SectionCard';
 import { RecallBadge } from './RecallBadge';
 import { usePatientFacts } from './usePatientFacts';
@@ -20,7 +12,7 @@ export function PatientFactsCard({ patient }: { patient: PatientDetail }) {
   const facts = usePatientFacts(patient);
   return (
     <SectionCard title={t('patients.details')}>
-      <Stack component="dl" gap="sm" m={0}>
+      <Stack gap="sm">
         <Fact icon={Phone} label={t('common.phone')}>
           {patient.phone ? (
             <Anchor href={`tel:${patient.phone}`} inherit py="sm">
@@ -46,25 +38,5 @@ export function PatientFactsCard({ patient }: { patient: PatientDetail }) {
         </Fact>
       </Stack>
     </SectionCard>
-  );
-}
-
-interface FactProps {
-  icon: LucideIcon;
-  label: string;
-  children: ReactNode;
-}
-
-function Fact({ icon: Icon, label, children }: FactProps) {
-  return (
-    <Group justify="space-between" gap="xs">
-      <Group component="dt" gap="xs" fz="sm" c="dimmed">
-        <Icon size={18} color={palette.action} />
-        {label}
-      </Group>
-      <Text component="dd" size="sm" fw={500} c="bright">
-        {children}
-      </Text>
-    </Group>
   );
 }

@@ -1,9 +1,9 @@
 import { useUser } from '@molaro/client/state/clientState';
 import type { User } from '@molaro/core/api/accounts';
 import { useState } from 'react';
-import { createPath, Navigate, Outlet, useLocation } from 'react-router';
-import { PageLoader } from '../shell/PageLoader';
+import { createPath, Outlet, useLocation } from 'react-router';
 import { paths } from './paths';
+import { Redirect } from './Redirect';
 
 const homes = {
   visitor: paths.signIn,
@@ -35,14 +35,9 @@ export function SessionGuard({ admits }: { admits: Audience }) {
     ? createPath(location)
     : location.state?.destination;
 
-  return (
-    <>
-      <PageLoader />
-      {audience === 'dentist' ? (
-        <Navigate to={destination ?? homes.dentist} replace />
-      ) : (
-        <Navigate to={homes[audience]} state={{ destination }} replace />
-      )}
-    </>
+  return audience === 'dentist' ? (
+    <Redirect to={destination ?? homes.dentist} />
+  ) : (
+    <Redirect to={homes[audience]} state={{ destination }} />
   );
 }

@@ -37,3 +37,12 @@ export const notifications = async () => ({
 export const settings = async () => ({
   Component: (await import('../settings/SettingsPage')).SettingsPage,
 });
+
+/** What every page but sign-in needs, and would make that first page heavy. */
+export async function innerParts() {
+  await Promise.all([
+    import('../styles/innerPages.css'),
+    import('../shell/Toasts'),
+  ]);
+  return {};
+}

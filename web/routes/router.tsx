@@ -1,14 +1,14 @@
-import { createBrowserRouter, Navigate, type RouteObject } from 'react-router';
+import { createBrowserRouter, type RouteObject } from 'react-router';
 import { CrashPage } from '../shell/CrashPage';
 import { NotFoundPage } from '../shell/NotFoundPage';
 import { PageLoader } from '../shell/PageLoader';
 import { RootLayout } from '../shell/RootLayout';
 import * as pages from './pages';
 import { paths } from './paths';
+import { Redirect } from './Redirect';
 import { SessionGuard } from './SessionGuard';
 
 const dentistRoutes: RouteObject[] = [
-  { index: true, element: <Navigate to={paths.calendar} replace /> },
   { path: paths.calendar, lazy: pages.calendar },
   {
     path: paths.conversation(':conversationId?'),
@@ -22,12 +22,8 @@ const dentistRoutes: RouteObject[] = [
   { path: '*', Component: NotFoundPage },
 ];
 
-const routes: RouteObject[] = [
+const innerRoutes: RouteObject[] = [
   { path: paths.privacy, lazy: pages.privacy },
-  {
-    element: <SessionGuard key="visitor" admits="visitor" />,
-    children: [{ path: paths.signIn, lazy: pages.signIn }],
-  },
   {
     element: <SessionGuard key="newcomer" admits="newcomer" />,
     children: [{ path: paths.setup, lazy: pages.setup }],
@@ -46,6 +42,18 @@ const routes: RouteObject[] = [
       },
     ],
   },
+];
+
+const routes: RouteObject[] = [
+  {
+    element: <SessionGuard key="home" admits="dentist" />,
+    children: [{ index: true, element: <Redirect to={paths.calendar} /> }],
+  },
+  {
+    element: <SessionGuard key="visitor" admits="visitor" />,
+    children: [{ path: paths.signIn, lazy: pages.signIn }],
+  },
+  { lazy: pages.innerParts, children: innerRoutes },
 ];
 
 export const router = createBrowserRouter(

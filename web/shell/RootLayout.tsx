@@ -1,11 +1,11 @@
 import { MantineThemeProvider } from '@mantine/core';
-import { Notifications } from '@mantine/notifications';
 import { useClientSelector } from '@molaro/client/state/clientState';
 import { selectIsSessionKnown } from '@molaro/client/state/sessionSlice';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Outlet } from 'react-router';
 import { useCloseButtonTheme } from '../styles/useCloseButtonTheme';
+import { LazyToasts } from './LazyToasts';
 import { OfflineBanner } from './OfflineBanner';
 import { PageLoader } from './PageLoader';
 
@@ -23,7 +23,7 @@ export function RootLayout() {
     <MantineThemeProvider theme={closeButtonTheme}>
       <OfflineBanner />
       {isSessionKnown ? <Outlet /> : <PageLoader />}
-      <Notifications position="bottom-center" autoClose={6000} limit={3} />
+      <LazyToasts />
     </MantineThemeProvider>
   );
 }
