@@ -41,3 +41,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A multiline field grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}

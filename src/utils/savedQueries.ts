@@ -10,7 +10,7 @@ import type {
 type SavedQuery = DehydratedState['queries'][number];
 
 /** Android can't read back an entry over 2 MB, and a character takes up to three bytes. */
-export const MAX_SAVED_CHARACTERS = 400_000;
+const MAX_SAVED_CHARACTERS = 400_000;
 
 /** How the query cache is saved for reading offline. Call it once the store is rehydrated. */
 export function savedQueryOptions(
@@ -46,7 +46,7 @@ export function savedQueryOptions(
   };
 }
 
-export function queriesToSave(queries: SavedQuery[]): SavedQuery[] {
+function queriesToSave(queries: SavedQuery[]): SavedQuery[] {
   const saved: SavedQuery[] = [];
   let room = MAX_SAVED_CHARACTERS;
   for (const query of newestOfEachKindFirst(queries).map(asFirstLoaded)) {

@@ -29,7 +29,6 @@ export function Screen({ children, footer, headerless }: Props) {
       style={[
         styles.fill,
         {
-          paddingTop: headerless ? insets.top : 0,
           paddingBottom: hasTabBar ? 0 : insets.bottom,
           paddingLeft: insets.left,
           paddingRight: insets.right,
@@ -37,6 +36,9 @@ export function Screen({ children, footer, headerless }: Props) {
         },
       ]}
     >
+      {headerless && (
+        <View style={[styles.statusBar, { height: insets.top }]} />
+      )}
       <StatusBanners />
       {/* Edge to edge, Android no longer resizes the window for the keyboard, so it pads as iOS does. */}
       <KeyboardAvoidingView
@@ -67,6 +69,7 @@ export function ScrollScreen({ children, ...screenProps }: Props) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  statusBar: { backgroundColor: palette.page },
   content: { flex: 1, backgroundColor: palette.page },
   footer: {
     gap: spacing.small,

@@ -1,9 +1,10 @@
 import { palette } from '@molaro/client/palette';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../styles/measures';
 import { surfaces } from '../../styles/surfaces';
+import { AppSwitch, type AppSwitchProps } from './AppSwitch';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -46,29 +47,20 @@ export function SettingsRow({ value, onPress, ...caption }: SettingsRowProps) {
   );
 }
 
-interface SwitchRowProps extends CaptionProps {
-  value: boolean;
-  onChange(value: boolean): void;
-  disabled?: boolean;
-}
-
 export function SwitchRow({
   value,
   onChange,
   disabled,
   ...caption
-}: SwitchRowProps) {
+}: CaptionProps & AppSwitchProps) {
   return (
     <View style={styles.row}>
       <Caption {...caption} />
-      <Switch
-        aria-label={caption.label}
+      <AppSwitch
+        label={caption.label}
         value={value}
-        onValueChange={onChange}
+        onChange={onChange}
         disabled={disabled}
-        trackColor={{ true: palette.action, false: palette.placeholder }}
-        thumbColor={palette.card}
-        style={styles.switch}
       />
     </View>
   );
@@ -109,5 +101,4 @@ const styles = StyleSheet.create({
   dangerTile: { backgroundColor: palette.dangerTile },
   text: { flex: 1 },
   value: { maxWidth: '40%', textAlign: 'right' },
-  switch: { alignSelf: 'center' },
 });

@@ -38,10 +38,9 @@ export const scenes: Scene[] = [
   },
   {
     name: 'loading',
-    as: logins.patient,
     async show({ page, press, t }) {
-      await page.route(/\/appointments\?/, () => {});
-      await press(t('common.appointments'));
+      await page.route(/\/dentists/, () => {});
+      await press(t('account.welcome.browse'));
     },
   },
   { name: 'offline', as: logins.patient, show: ({ goOffline }) => goOffline() },
