@@ -1,23 +1,18 @@
-import { codeVerifyBody } from '@molaro/core/api/signIn';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useClient } from '../clientContext';
 import { failedWith } from '../connection/ApiError';
-import { formResolver } from '../formResolver';
 import { useLanguage } from './language';
 import { useSubmission } from './useSubmission';
 
 export function useCodeForm(email: string) {
   const { api, session } = useClient();
   const language = useLanguage();
-  const form = useForm({
-    resolver: formResolver(codeVerifyBody),
-    defaultValues: { email, code: '' },
-  });
+  const form = useForm({ defaultValues: { code: '' } });
 
-  const submission = useSubmission(form, async body => {
+  const submission = useSubmission(form, async ({ code }) => {
     try {
-      await session.begin(await api.account.verifyCode(body));
+      await session.begin(await api.account.verifyCode({ email, code }));
     } catch (error) {
       if (!failedWith(error, 'wrong_code')) {
         throw error;

@@ -1,17 +1,13 @@
-import { codeRequestBody, loginBody } from '@molaro/core/api/signIn';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod';
 import { useClient } from '../clientContext';
-import { formResolver } from '../formResolver';
 import { useLanguage } from './language';
 import { useSubmission } from './useSubmission';
 
 /** Every way but the password sends an email code; they differ in what the form explains. */
-export type SignInWay = 'password' | 'code' | 'newAccount' | 'forgotPassword';
+type SignInWay = 'password' | 'code' | 'newAccount' | 'forgotPassword';
 
-const codeForm = codeRequestBody.extend({ password: z.string() });
-
+/** The server checks the fields, which keeps zod off the web's first page. */
 export function useSignInForm(
   firstWay: SignInWay,
   onCodeSent: (email: string) => void,
@@ -20,7 +16,6 @@ export function useSignInForm(
   const language = useLanguage();
   const [way, setWay] = useState(firstWay);
   const form = useForm({
-    resolver: formResolver(way === 'password' ? loginBody : codeForm),
     defaultValues: { email: '', password: '' },
   });
 
@@ -29,12 +24,13 @@ export function useSignInForm(
       await session.begin(await api.account.logIn({ email, password }));
     } else {
       await api.account.requestCode({ email, language });
-      onCodeSent(email);
+      onCodeSent(email.trim());
     }
   });
 
   return {
     control: form.control,
+    focusPassword: () => form.setFocus('password'),
     submission,
     way,
     chooseWay(chosen: SignInWay) {

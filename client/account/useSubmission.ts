@@ -25,9 +25,9 @@ export function useSubmission<Values extends FieldValues, Output>(
   const { mutate, status, isPending, error, reset } = useMutation({
     mutationFn: send,
     onError(failure) {
-      for (const { name, message } of problemsOf(failure)) {
-        form.setError(name, { message }, { shouldFocus: true });
-      }
+      problemsOf(failure).forEach(({ name, message }, index) =>
+        form.setError(name, { message }, { shouldFocus: index === 0 }),
+      );
     },
   });
 

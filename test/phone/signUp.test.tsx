@@ -6,6 +6,7 @@ import {
   signUpPatient,
   visitorOf,
 } from '../support/people';
+import { at } from '../support/times';
 import { startApp, world } from './support/app';
 import { dragPinTo, pickDateTime } from './support/fakeDeviceViews';
 import { press, see, textsLike, type } from './support/user';
@@ -104,6 +105,22 @@ test('a patient signs up with an email code and sets a password', async () => {
     phone: '+40721234567',
     birthYear: 1990,
   });
+});
+
+test('a set-up that the server refused can be sent again, however late', async () => {
+  const newcomer = await signIn(world);
+  await world.setTime(at('2027-01-25 09:00'));
+  await startApp({ as: newcomer });
+  await press(/I’m a patient/);
+  await type('Full name', 'Maria Popescu');
+  await type('Birth year (optional)', '2030');
+  await type('Password (optional)', password);
+  await press('Save');
+  await see('Enter a birth year, such as 1985.');
+
+  await type('Birth year (optional)', '2003');
+  await press('Save');
+  await see('Find a dentist');
 });
 
 test('a new account takes the language of the app', async () => {

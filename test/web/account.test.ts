@@ -71,7 +71,21 @@ test('a dentist signs in with the right password only', async ({
   await expect(page).toHaveURL(/calendar/);
 });
 
-test('a wrong code is explained at its field', async ({ page, world }) => {
+test('a mistyped email is explained at its field', async ({ page }) => {
+  await page.goto('sign-in');
+  await field(page, 'Email').fill('ana@example');
+  await click(page, 'Sign in');
+
+  await expect(field(page, 'Email')).toHaveAccessibleDescription(
+    /Enter an email address/,
+  );
+  await expect(field(page, 'Email')).toBeFocused();
+});
+
+test('a wrong code is explained, and the right one still works', async ({
+  page,
+  world,
+}) => {
   await askForCode(page);
   const code = await codeSentTo(world, email);
   await field(page, 'Code').fill(code === '000000' ? '111111' : '000000');
@@ -81,6 +95,10 @@ test('a wrong code is explained at its field', async ({ page, world }) => {
     'That code is wrong or has expired.',
   );
   await expectAccessible(page);
+
+  await field(page, 'Code').fill(code);
+  await click(page, 'Confirm');
+  await expect(page).toHaveURL(/setup/);
 });
 
 test('a patient who signs up is pointed to the app', async ({

@@ -159,7 +159,7 @@ test('practice options are saved as they are switched', async ({
   openSection,
 }) => {
   await openSection('options');
-  await page.getByText('Offer earlier times').click();
+  await page.getByRole('switch', { name: 'Offer earlier times' }).click();
   await click(page, '6 months');
 
   await expect

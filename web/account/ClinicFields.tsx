@@ -1,6 +1,7 @@
 import type { ClinicForm } from '@molaro/client/account/profileForms';
 import { useTranslation } from 'react-i18next';
 import { FormInput } from './FormInput';
+import { PhoneInput } from './ProfileInputs';
 
 export function ClinicFields({ form: { control } }: { form: ClinicForm }) {
   const { t } = useTranslation();
@@ -19,13 +20,9 @@ export function ClinicFields({ form: { control } }: { form: ClinicForm }) {
         autoComplete="organization"
         label={t('account.profile.clinicName')}
       />
-      <FormInput
+      <PhoneInput
         control={control}
         name="phone"
-        type="tel"
-        autoComplete="tel"
-        label={t('common.phone')}
-        placeholder={t('account.profile.phoneExample')}
         description={t('account.profile.clinicPhoneHint')}
       />
     </>

@@ -1,22 +1,27 @@
 import { Button, Progress, Text, Title } from '@mantine/core';
 import {
   dentistSetupSteps,
-  useDentistSetup,
+  type useDentistSetup,
 } from '@molaro/client/account/setup';
 import { useTranslation } from 'react-i18next';
 import { ClinicFields } from './ClinicFields';
 import { Form } from './Form';
-import { FormPasswordInput } from './FormInput';
 import { HoursFields } from './HoursFields';
 import { LocationFields } from './LocationFields';
+import { FirstPasswordInput } from './ProfileInputs';
 import { SubmitButton } from './SubmitButton';
 
 // A keyboard or a screen reader starts each step at its heading.
 const focusOnMount = (heading: HTMLElement | null) => heading?.focus();
 
-export function DentistSetup({ onBack }: { onBack(): void }) {
+interface Props {
+  setup: ReturnType<typeof useDentistSetup>;
+  onBack(): void;
+}
+
+export function DentistSetup({ setup, onBack }: Props) {
   const { t } = useTranslation();
-  const { step, forms, submission, goBack } = useDentistSetup();
+  const { step, forms, submission, goBack } = setup;
   const number = dentistSetupSteps.indexOf(step) + 1;
   const total = dentistSetupSteps.length;
 
@@ -39,13 +44,7 @@ export function DentistSetup({ onBack }: { onBack(): void }) {
       {step === 'clinic' && (
         <>
           <ClinicFields form={forms.clinic} />
-          <FormPasswordInput
-            control={forms.clinic.control}
-            name="password"
-            autoComplete="new-password"
-            label={t('account.setup.password')}
-            description={t('account.setup.passwordHint')}
-          />
+          <FirstPasswordInput control={forms.clinic.control} name="password" />
         </>
       )}
       {step === 'location' && <LocationFields form={forms.location} />}

@@ -1,13 +1,19 @@
 import { Button, Title } from '@mantine/core';
-import { usePatientSetup } from '@molaro/client/account/setup';
+import type { usePatientSetup } from '@molaro/client/account/setup';
 import { useTranslation } from 'react-i18next';
 import { Form } from './Form';
-import { FormInput, FormPasswordInput } from './FormInput';
+import { FormInput } from './FormInput';
+import { FirstPasswordInput, PhoneInput } from './ProfileInputs';
 import { SubmitButton } from './SubmitButton';
 
-export function PatientSetup({ onBack }: { onBack(): void }) {
+interface Props {
+  setup: ReturnType<typeof usePatientSetup>;
+  onBack(): void;
+}
+
+export function PatientSetup({ setup, onBack }: Props) {
   const { t } = useTranslation();
-  const { form, submission } = usePatientSetup();
+  const { form, submission } = setup;
   const { control } = form;
   return (
     <Form onSubmit={submission.submit}>
@@ -18,13 +24,9 @@ export function PatientSetup({ onBack }: { onBack(): void }) {
         autoComplete="name"
         label={t('account.profile.fullName')}
       />
-      <FormInput
+      <PhoneInput
         control={control}
         name="phone"
-        type="tel"
-        autoComplete="tel"
-        label={t('common.phone')}
-        placeholder={t('account.profile.phoneExample')}
         description={t('account.profile.phoneHint')}
       />
       <FormInput
@@ -34,13 +36,7 @@ export function PatientSetup({ onBack }: { onBack(): void }) {
         autoComplete="bday-year"
         label={t('account.profile.birthYear')}
       />
-      <FormPasswordInput
-        control={control}
-        name="password"
-        autoComplete="new-password"
-        label={t('account.setup.password')}
-        description={t('account.setup.passwordHint')}
-      />
+      <FirstPasswordInput control={control} name="password" />
       <SubmitButton submission={submission}>{t('common.save')}</SubmitButton>
       <Button variant="subtle" onClick={onBack}>
         {t('common.back')}

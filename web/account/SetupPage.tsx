@@ -1,5 +1,6 @@
 import { Button, Group, Stack, Text } from '@mantine/core';
 import { useSignOut } from '@molaro/client/account/leaving';
+import { useDentistSetup, usePatientSetup } from '@molaro/client/account/setup';
 import { useAccount } from '@molaro/client/account/signedIn';
 import type { Role } from '@molaro/core/vocabulary';
 import { useState } from 'react';
@@ -15,6 +16,9 @@ export function SetupPage() {
   const { email } = useAccount();
   const { signOut } = useSignOut();
   const [role, setRole] = useState<Role | null>(null);
+  // Held here, so that going back to the choice of role keeps what was typed.
+  const patientSetup = usePatientSetup();
+  const dentistSetup = useDentistSetup();
 
   const footer = (
     <Stack gap="xs">
@@ -33,8 +37,12 @@ export function SetupPage() {
   return (
     <PanelPage title={t('account.setup.title')} width={580} footer={footer}>
       {role === null && <RoleChoice onChoose={setRole} />}
-      {role === 'patient' && <PatientSetup onBack={() => setRole(null)} />}
-      {role === 'dentist' && <DentistSetup onBack={() => setRole(null)} />}
+      {role === 'patient' && (
+        <PatientSetup setup={patientSetup} onBack={() => setRole(null)} />
+      )}
+      {role === 'dentist' && (
+        <DentistSetup setup={dentistSetup} onBack={() => setRole(null)} />
+      )}
     </PanelPage>
   );
 }

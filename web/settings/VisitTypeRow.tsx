@@ -49,11 +49,9 @@ export function VisitTypeRow({ visitType }: { visitType: VisitType }) {
           <Trash size={18} />
         </ActionIcon>
       </Group>
-      <VisitTypeDialog
-        opened={isEditing}
-        visitType={visitType}
-        onClose={editor.close}
-      />
+      {isEditing && (
+        <VisitTypeDialog visitType={visitType} onClose={editor.close} />
+      )}
       <ConfirmDialog
         opened={isAsking}
         icon={Trash}

@@ -45,7 +45,7 @@ export function VisitTypesSection() {
           )
         }
       </QueryView>
-      <VisitTypeDialog opened={isAdding} onClose={dialog.close} />
+      {isAdding && <VisitTypeDialog onClose={dialog.close} />}
     </SectionCard>
   );
 }

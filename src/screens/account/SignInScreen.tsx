@@ -16,7 +16,7 @@ import { spacing } from '../../styles/measures';
 export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const isNewAccount = route.params?.isNewAccount;
-  const { control, submission, way, chooseWay } = useSignInForm(
+  const { control, focusPassword, submission, way, chooseWay } = useSignInForm(
     isNewAccount ? 'newAccount' : 'password',
     email => navigation.navigate('CodeEntry', { email }),
   );
@@ -56,7 +56,11 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>) {
           autoComplete="email"
           autoCapitalize="none"
           autoCorrect={false}
-          onSubmitEditing={() => submission.submit()}
+          returnKeyType={way === 'password' ? 'next' : 'send'}
+          submitBehavior="submit"
+          onSubmitEditing={
+            way === 'password' ? focusPassword : () => submission.submit()
+          }
         />
         {way === 'password' ? (
           <>
