@@ -6,7 +6,13 @@ export function useToasts() {
   const errorText = useErrorText();
   return {
     showSuccess(message: string) {
-      notifications.show({ message, icon: <Check size={18} /> });
+      // With its text for an id, a repeated toast shows once.
+      notifications.show({
+        id: message,
+        message,
+        autoClose: 3000,
+        icon: <Check size={18} />,
+      });
     },
     /** For what a call rejected with. */
     showFailure(error: unknown) {

@@ -4,6 +4,7 @@
 
 .person {
   width: 34%;
+  min-width: 14rem;
   white-space: normal;
   overflow-wrap: anywhere;
 }

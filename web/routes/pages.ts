@@ -43,6 +43,8 @@ export async function innerParts() {
   await Promise.all([
     import('../styles/innerPages.css'),
     import('../shell/Toasts'),
+    // Signing out works offline, when its destination could not be downloaded.
+    signIn(),
   ]);
   return {};
 }

@@ -1,5 +1,12 @@
 import { Notifications } from '@mantine/notifications';
 
 export function Toasts() {
-  return <Notifications position="bottom-center" autoClose={6000} limit={3} />;
+  return (
+    <Notifications
+      position="bottom-left"
+      containerWidth={360}
+      autoClose={6000}
+      limit={3}
+    />
+  );
 }
