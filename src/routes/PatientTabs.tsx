@@ -36,11 +36,15 @@ export function PatientTabs() {
       <Tabs.Screen
         name="Appointments"
         component={user ? AppointmentsScreen : VisitorAppointmentsScreen}
-        options={optionsOf({
-          name: t('common.appointments'),
-          title: t('booking.myAppointments'),
-          icon: CalendarCheck,
-        })}
+        options={{
+          ...optionsOf({
+            name: t('common.appointments'),
+            title: t('booking.myAppointments'),
+            icon: CalendarCheck,
+          }),
+          // Loaded from the start, so that the copy saved for reading offline is always recent.
+          lazy: false,
+        }}
       />
       <Tabs.Screen
         name="Messages"

@@ -35,7 +35,7 @@ export function AppointmentActions({
   }
   return (
     <>
-      <ButtonRow>
+      <ButtonRow equal={!isTooLate}>
         {isUpcoming ? (
           <Button
             variant="dangerOutlined"

@@ -1,12 +1,10 @@
 import { useFormats } from '@molaro/client/formats/useFormats';
 import { palette } from '@molaro/client/palette';
 import { useAppointment } from '@molaro/client/queries/appointments';
-import { useAnswerOffer, useOffers } from '@molaro/client/queries/offers';
+import type { useOpenOffers } from '@molaro/client/queries/offers';
 import { useIsOffline } from '@molaro/client/state/clientState';
-import { useNow } from '@molaro/client/useNow';
 import type { Offer } from '@molaro/core/api/offers';
 import { clinicTimeOf } from '@molaro/core/clinicTime';
-import { millisecondsOf } from '@molaro/core/time';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,30 +18,22 @@ import { InfoRow } from '../common/InfoRow';
 import { SectionTitle } from '../common/SectionTitle';
 import { useToast } from '../common/Toast';
 
-/** The earlier times held for the patient: all of them, or one appointment's. */
-export function OpenOffers({ appointmentId }: { appointmentId?: string }) {
-  const now = useNow();
-  const { data: offers = [] } = useOffers();
-  // Kept above the cards, so that a refusal is still explained once its offer has gone.
-  const answering = useAnswerOffer();
+type Props = ReturnType<typeof useOpenOffers>;
+
+export function OpenOffers({ offers, answering }: Props) {
   return (
     <>
       <FailureNotice error={answering.error} />
-      {offers
-        .filter(
-          offer => !appointmentId || offer.appointmentId === appointmentId,
-        )
-        .filter(offer => millisecondsOf(offer.expiresAt) > now.getTime())
-        .map(offer => (
-          <OfferCard key={offer.id} offer={offer} answering={answering} />
-        ))}
+      {offers.map(offer => (
+        <OfferCard key={offer.id} offer={offer} answering={answering} />
+      ))}
     </>
   );
 }
 
 interface OfferCardProps {
   offer: Offer;
-  answering: ReturnType<typeof useAnswerOffer>;
+  answering: Props['answering'];
 }
 
 function OfferCard({ offer, answering }: OfferCardProps) {

@@ -2,9 +2,9 @@ import { useFormats } from '@molaro/client/formats/useFormats';
 import { useNextFreeDay } from '@molaro/client/queries/dentists';
 import type { Dentist, SlotsQuery } from '@molaro/core/api/dentists';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { EmptyState } from '../common/EmptyState';
 import { MessageButton } from './MessageButton';
 
 interface Props {
@@ -19,12 +19,17 @@ export function NoTimesCard({ dentist, query, onJump }: Props) {
   const { data: nextFreeDay } = useNextFreeDay(dentist.id, query);
   return (
     <Card>
-      <EmptyState
-        drawing="calendar"
-        title={t('booking.noTimesThatDay')}
-        hint={nextFreeDay === null ? t('booking.noLaterTimes') : undefined}
-      />
-      {nextFreeDay === null && <MessageButton dentistId={dentist.id} />}
+      <AppText variant="strong" colour="heading" centred>
+        {t('booking.noTimesThatDay')}
+      </AppText>
+      {nextFreeDay === null && (
+        <>
+          <AppText variant="small" colour="secondary" centred>
+            {t('booking.noLaterTimes')}
+          </AppText>
+          <MessageButton dentistId={dentist.id} />
+        </>
+      )}
       {nextFreeDay && (
         <Button
           label={t('booking.nextFreeDay', {

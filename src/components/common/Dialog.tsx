@@ -59,7 +59,7 @@ export function Dialog({
           {message}
         </AppText>
         {children}
-        <ButtonRow>
+        <ButtonRow equal>
           <Button
             variant="outlined"
             label={closeLabel ?? t('common.cancel')}

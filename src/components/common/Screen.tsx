@@ -47,7 +47,11 @@ export function Screen({ children, footer, headerless }: Props) {
         style={styles.fill}
       >
         <View style={styles.content}>{children}</View>
-        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+        {Boolean(footer) && (
+          <View style={[styles.footer, !headerless && styles.ruled]}>
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -71,6 +75,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   statusBar: { backgroundColor: palette.page },
   content: { flex: 1, backgroundColor: palette.page },
+  ruled: { borderTopWidth: 1, borderTopColor: palette.border },
   footer: {
     gap: spacing.small,
     paddingHorizontal: spacing.gutter,

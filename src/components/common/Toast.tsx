@@ -55,7 +55,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.gutter,
     right: spacing.gutter,
-    bottom: sizes.tabBar + spacing.large,
+    // High enough to clear a floating button, or a footer that shows a failure.
+    bottom: sizes.tabBar + 84,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.small,

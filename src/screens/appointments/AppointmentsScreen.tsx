@@ -1,4 +1,5 @@
 import { useAppointments } from '@molaro/client/queries/appointments';
+import { useOpenOffers } from '@molaro/client/queries/offers';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { AppointmentCard } from '../../components/appointments/AppointmentCard';
@@ -26,6 +27,10 @@ export function AppointmentsScreen({
     history: useAppointments({ view: 'history' }),
   };
   const hasBooked = Object.values(lists).some(list => list.data?.length);
+  const earlier = useOpenOffers();
+  const showsOffers =
+    view === 'upcoming' &&
+    (earlier.offers.length > 0 || earlier.answering.isError);
 
   return (
     <Screen>
@@ -40,7 +45,7 @@ export function AppointmentsScreen({
       <PagedList
         key={view}
         query={lists[view]}
-        header={view === 'upcoming' ? <OpenOffers /> : null}
+        header={showsOffers ? <OpenOffers {...earlier} /> : null}
         renderItem={appointment => (
           <AppointmentCard appointment={appointment} />
         )}

@@ -1,4 +1,6 @@
 import { useAppointment } from '@molaro/client/queries/appointments';
+import { useDentist } from '@molaro/client/queries/dentists';
+import { useOpenOffers } from '@molaro/client/queries/offers';
 import type { Appointment } from '@molaro/core/api/appointments';
 import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -17,6 +19,7 @@ import { Notice } from '../../components/common/Notice';
 import { QueryView } from '../../components/common/QueryView';
 import { ScrollScreen } from '../../components/common/Screen';
 import { Touchable } from '../../components/common/Touchable';
+import { ClinicLocationCard } from '../../components/search/ClinicLocationCard';
 import type { ScreenProps } from '../../routes/routeList';
 
 const CANCELLATIONS = {
@@ -27,17 +30,22 @@ const CANCELLATIONS = {
 export function PatientAppointmentScreen({
   route,
 }: ScreenProps<'PatientAppointment'>) {
-  const query = useAppointment(route.params.appointmentId);
+  const { appointmentId } = route.params;
+  const query = useAppointment(appointmentId);
+  const { offers, answering } = useOpenOffers();
+  const ownOffers = offers.filter(
+    offer => offer.appointmentId === appointmentId,
+  );
   return (
     <ScrollScreen>
       <QueryView query={query}>
         {appointment => (
           <>
-            <OpenOffers appointmentId={appointment.id} />
+            <OpenOffers offers={ownOffers} answering={answering} />
             <VisitCard appointment={appointment} />
             <MoveOptions appointment={appointment} />
             {!appointment.dentist.deleted && (
-              <ClinicCard dentist={appointment.dentist} />
+              <ClinicCard appointment={appointment} />
             )}
           </>
         )}
@@ -72,8 +80,14 @@ function VisitCard({ appointment }: { appointment: Appointment }) {
   );
 }
 
-function ClinicCard({ dentist }: Pick<Appointment, 'dentist'>) {
+/** The map needs the dentist's profile. Offline, the appointment alone still says where to go. */
+function ClinicCard({ appointment }: { appointment: Appointment }) {
   const { t } = useTranslation();
+  const { dentist, dentistId } = appointment;
+  const { data: profile } = useDentist(dentistId);
+  if (profile) {
+    return <ClinicLocationCard dentist={profile} />;
+  }
   return (
     <Card>
       <InfoRow
