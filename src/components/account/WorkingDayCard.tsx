@@ -1,11 +1,11 @@
 import type { WorkingDay } from '@molaro/client/account/useWorkingWeek';
-import { palette } from '@molaro/client/palette';
 import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../styles/measures';
+import { AppSwitch } from '../common/AppSwitch';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
@@ -28,14 +28,7 @@ export function WorkingDayCard({ day }: { day: WorkingDay }) {
             {t('account.hours.closed')}
           </AppText>
         )}
-        <Switch
-          aria-label={day.name}
-          value={day.isOpen}
-          onValueChange={day.setOpen}
-          trackColor={{ true: palette.action, false: palette.placeholder }}
-          thumbColor={palette.card}
-          style={styles.switch}
-        />
+        <AppSwitch label={day.name} value={day.isOpen} onChange={day.setOpen} />
       </View>
       {day.ranges.map((range, index) => (
         <RangeRow key={index} day={day.name} range={range} />
@@ -78,5 +71,4 @@ const styles = StyleSheet.create({
     gap: spacing.medium,
   },
   name: { flex: 1 },
-  switch: { alignSelf: 'center' },
 });
