@@ -1,5 +1,6 @@
 import { addMilliseconds, HOUR } from '@molaro/core/time';
 import type { Context } from '@molaro/server/context';
+import { sql } from 'kysely';
 import { fillDiary } from './diary';
 import { addPeople } from './people';
 import { playStories } from './stories';
@@ -17,6 +18,12 @@ export async function seedDemo(context: Context): Promise<void> {
   await fillDiary(context, people);
   await playStories(context, people);
 
+  // The stories weren't played in the order in which they happened.
+  await sql`
+    update notification_logs as entry set sequence = (
+      select count(*) from notification_logs where (created_at, sequence) <= (entry.created_at, entry.sequence)
+    )
+  `.execute(database);
   // The past is neither news nor still to be sent.
   await database
     .deleteFrom('notificationLogs')

@@ -1,6 +1,6 @@
 import {
+  fetchAppointments,
   selectAppointments,
-  toAppointment,
 } from '../appointments/appointmentView';
 import { selectConversations, toConversation } from '../chat/conversationView';
 import type { Database } from '../db/database';
@@ -50,16 +50,17 @@ async function accountData(database: Database, userId: string) {
 }
 
 async function sharedData(database: Database, party: Party) {
-  const appointments = await selectAppointments(database, party)
-    .orderBy('appointments.startAt')
-    .orderBy('appointments.id')
-    .execute();
+  const appointments = await fetchAppointments(
+    selectAppointments(database, party)
+      .orderBy('appointments.startAt')
+      .orderBy('appointments.id'),
+  );
   const conversations = await selectConversations(database, party)
     .where('lastSequence', '>', 0)
     .orderBy('lastMessageAt')
     .execute();
   return {
-    appointments: appointments.map(row => toAppointment(row, party)),
+    appointments,
     conversations: conversations.map(row => toConversation(row, party)),
     messages: await database
       .selectFrom('messages')

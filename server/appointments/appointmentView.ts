@@ -1,94 +1,81 @@
 import type { Appointment } from '@molaro/core/api/appointments';
 import { DELETED_USER_NAME } from '@molaro/core/vocabulary';
-import { sql, type InferResult } from 'kysely';
+import { sql } from 'kysely';
 import { partyColumn, type Party } from '../accounts/caller';
 import type { Database } from '../db/database';
-import { moveColumns } from '../moves/moveColumns';
-import { patientColumns, toPatient } from '../patients/patientView';
+import { moveRequestId, replacedStart } from '../moves/moveLinks';
+import { patientJson } from '../patients/patientView';
 import { notFound } from '../Refusal';
+
+// PostgreSQL builds the reply: a busy week then costs this process half of what mapping rows does.
+
+const dentistJson = sql`(
+  select json_build_object(
+    'displayName', case when deleted_at is null then display_name else ${sql.lit(DELETED_USER_NAME)} end,
+    'deleted', deleted_at is not null,
+    'clinicName', clinic_name,
+    'address', address,
+    'phone', phone,
+    'offersEarlierTimes', offers_earlier_times
+  ) from users where users.id = appointments.dentist_id
+)`;
+
+const appointmentJson = (viewer: Party) => sql<Appointment>`(
+  select json_build_object(
+    'id', appointments.id,
+    'dentistId', dentist_id,
+    'patientId', patient_id,
+    'familyMemberId', case when kind = 'family' then record_id end,
+    'walkInName', case when kind = 'walk_in' then full_name end,
+    'walkInPhone', case when kind = 'walk_in' then phone end,
+    'startAt', iso(start_at),
+    'endAt', iso(end_at),
+    'timezone', timezone,
+    'status', status,
+    'reason', reason,
+    ${viewer.role === 'dentist' ? sql`'dentistNote', dentist_note,` : sql``}
+    'cancelledBy', cancelled_by,
+    'cancelReason', cancel_reason,
+    'reminderSentAt', iso(reminder_sent_at),
+    'createdAt', iso(created_at),
+    'updatedAt', iso(updated_at),
+    'version', version,
+    'visitTypeId', visit_type ->> 'id',
+    'visitType', visit_type,
+    'replacesId', replaces_id,
+    'replacesStartAt', iso(${replacedStart}),
+    'moveRequestId', ${moveRequestId},
+    'replacedById', replaced_by_id,
+    'wantsEarlier', wants_earlier_since is not null,
+    'dentist', ${dentistJson},
+    'patient', ${patientJson}
+  )
+  from patient_records where (dentist_id, id) = (appointments.dentist_id, record_id)
+)`;
 
 /** Only ever the viewer's own, so that anyone else's appointment is simply not found. */
 export function selectAppointments(database: Database, viewer: Party) {
   return database
     .selectFrom('appointments')
-    .innerJoin('patientRecords', join =>
-      join
-        .onRef('patientRecords.dentistId', '=', 'appointments.dentistId')
-        .onRef('patientRecords.id', '=', 'appointments.recordId'),
-    )
-    .innerJoin(
-      'dentistProfiles',
-      'dentistProfiles.userId',
-      'appointments.dentistId',
-    )
-    .innerJoin('users as dentist', 'dentist.id', 'appointments.dentistId')
-    .selectAll('appointments')
-    .select(patientColumns)
-    .select(moveColumns)
-    .select([
-      'displayName',
-      'clinicName',
-      'address',
-      'timezone',
-      'offersEarlierTimes',
-      'dentist.phone as dentistPhone',
-      sql<boolean>`dentist.deleted_at is not null`.as('isDentistDeleted'),
-    ])
-    .where(`appointments.${partyColumn(viewer)}`, '=', viewer.id);
+    .innerJoin('dentistProfiles', 'userId', 'dentistId')
+    .select(appointmentJson(viewer).as('appointment'))
+    .where(partyColumn(viewer), '=', viewer.id);
 }
 
-type AppointmentRow = InferResult<
-  ReturnType<typeof selectAppointments>
->[number];
+export async function fetchAppointments(
+  query: ReturnType<typeof selectAppointments>,
+): Promise<Appointment[]> {
+  const rows = await query.execute();
+  return rows.map(row => row.appointment);
+}
 
 export async function loadAppointment(
   database: Database,
   viewer: Party,
   id: string,
 ): Promise<Appointment> {
-  const row = await selectAppointments(database, viewer)
-    .where('appointments.id', '=', id)
+  const { appointment } = await selectAppointments(database, viewer)
+    .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound);
-  return toAppointment(row, viewer);
-}
-
-export function toAppointment(row: AppointmentRow, viewer: Party): Appointment {
-  const patient = toPatient(row.recordId, row);
-  const isWalkIn = patient.kind === 'walk_in';
-  return {
-    id: row.id,
-    dentistId: row.dentistId,
-    patientId: row.patientId,
-    familyMemberId: patient.kind === 'family' ? patient.id : null,
-    walkInName: isWalkIn ? patient.fullName : null,
-    walkInPhone: isWalkIn ? patient.phone : null,
-    startAt: row.startAt.toISOString(),
-    endAt: row.endAt.toISOString(),
-    timezone: row.timezone,
-    status: row.status,
-    reason: row.reason,
-    dentistNote: viewer.role === 'dentist' ? row.dentistNote : undefined,
-    cancelledBy: row.cancelledBy,
-    cancelReason: row.cancelReason,
-    reminderSentAt: row.reminderSentAt?.toISOString() ?? null,
-    createdAt: row.createdAt.toISOString(),
-    updatedAt: row.updatedAt.toISOString(),
-    version: row.version,
-    visitTypeId: row.visitType?.id ?? null,
-    visitType: row.visitType,
-    replacesId: row.replacesId,
-    replacesStartAt: row.replacesStartAt?.toISOString() ?? null,
-    moveRequestId: row.moveRequestId,
-    replacedById: row.replacedById,
-    wantsEarlier: row.wantsEarlierSince !== null,
-    dentist: {
-      displayName: row.isDentistDeleted ? DELETED_USER_NAME : row.displayName,
-      deleted: row.isDentistDeleted,
-      clinicName: row.clinicName,
-      address: row.address,
-      phone: row.dentistPhone,
-      offersEarlierTimes: row.offersEarlierTimes,
-    },
-    patient,
-  };
+  return appointment;
 }

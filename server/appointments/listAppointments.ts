@@ -13,7 +13,7 @@ import type { Party } from '../accounts/caller';
 import type { Context } from '../context';
 import { cursorInstant, cutPage, readCursor } from '../db/paging';
 import { badField } from '../Refusal';
-import { selectAppointments, toAppointment } from './appointmentView';
+import { fetchAppointments, selectAppointments } from './appointmentView';
 import { isConfirmed, isPending, isUpcoming } from './conditions';
 
 const cursorShape = z.tuple([cursorInstant, idField]);
@@ -72,16 +72,13 @@ export async function listAppointments(
     );
   }
 
-  const rows = await matches
-    .orderBy('startAt', direction)
-    .orderBy('appointments.id', direction)
-    .limit(limit + 1)
-    .execute();
-  return cutPage(
-    rows.map(row => toAppointment(row, viewer)),
-    limit,
-    ({ startAt, id }) => [startAt, id],
+  const found = await fetchAppointments(
+    matches
+      .orderBy('startAt', direction)
+      .orderBy('appointments.id', direction)
+      .limit(limit + 1),
   );
+  return cutPage(found, limit, ({ startAt, id }) => [startAt, id]);
 }
 
 // A patient's appointments can lie in several zones, so a date's midnight is found row by row.

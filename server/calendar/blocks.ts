@@ -1,8 +1,8 @@
 import type { Block, BlockBody } from '@molaro/core/api/calendar';
 import { intervalOf, isoTimesOf } from '@molaro/core/intervals';
 import {
+  fetchAppointments,
   selectAppointments,
-  toAppointment,
 } from '../appointments/appointmentView';
 import { isActive } from '../appointments/conditions';
 import { makeChange } from '../change';
@@ -28,20 +28,19 @@ export function blockTime(
     const time = intervalOf(body);
     const dentist = { id: dentistId, role: 'dentist' } as const;
 
-    const inTheWay = await selectAppointments(change.database, dentist)
-      .where(isActive)
-      .where(during(time))
-      .orderBy('startAt')
-      .execute();
+    const inTheWay = await fetchAppointments(
+      selectAppointments(change.database, dentist)
+        .where(isActive)
+        .where(during(time))
+        .orderBy('startAt'),
+    );
     if (inTheWay.length > 0) {
-      const appointments = inTheWay
-        .map(row => toAppointment(row, dentist))
-        .map(({ id, startAt, endAt, patient }) => ({
-          id,
-          startAt,
-          endAt,
-          patientName: patient.fullName,
-        }));
+      const appointments = inTheWay.map(({ id, startAt, endAt, patient }) => ({
+        id,
+        startAt,
+        endAt,
+        patientName: patient.fullName,
+      }));
       throw new Refusal('slot_taken', { appointments });
     }
 

@@ -4,8 +4,8 @@ import { intervalOfDates } from '@molaro/core/clinicTime';
 import { MAX_CALENDAR_DAYS, MAX_VISIT_MINUTES } from '@molaro/core/limits';
 import { MINUTE } from '@molaro/core/time';
 import {
+  fetchAppointments,
   selectAppointments,
-  toAppointment,
 } from '../appointments/appointmentView';
 import type { Context } from '../context';
 import { listHeldTimes } from '../offers/listOffers';
@@ -28,12 +28,13 @@ export async function loadCalendar(
   );
   const dentist = { id: dentistId, role: 'dentist' } as const;
 
-  const appointments = await selectAppointments(database, dentist)
-    .where(during(days))
-    // Nothing that starts earlier can reach these days, and saying so spares reading years of history.
-    .where('startAt', '>=', new Date(days.start - MAX_VISIT_MINUTES * MINUTE))
-    .orderBy('startAt')
-    .execute();
+  const appointments = await fetchAppointments(
+    selectAppointments(database, dentist)
+      .where(during(days))
+      // Nothing that starts earlier can reach these days, and saying so spares reading years of history.
+      .where('startAt', '>=', new Date(days.start - MAX_VISIT_MINUTES * MINUTE))
+      .orderBy('startAt'),
+  );
   const blocks = await database
     .selectFrom('blocks')
     .selectAll()
@@ -43,7 +44,7 @@ export async function loadCalendar(
     .execute();
 
   return {
-    appointments: appointments.map(row => toAppointment(row, dentist)),
+    appointments,
     blocks: blocks.map(toBlock),
     heldTimes: await listHeldTimes(context, dentistId, days),
   };

@@ -2,7 +2,7 @@ import { objectionToPatientMove } from '@molaro/core/appointmentRules';
 import { minutesBetween } from '@molaro/core/time';
 import type { LockedCalendar } from '../calendar/lockCalendar';
 import { notFound, Refusal, refuseIf } from '../Refusal';
-import { moveColumns } from './moveColumns';
+import { moveRequestId } from './moveLinks';
 
 /** A request to move is the same visit at another time. The old time stays until it is accepted. */
 export async function describeMove(
@@ -14,7 +14,7 @@ export async function describeMove(
   const old = await calendar.database
     .selectFrom('appointments')
     .selectAll()
-    .select(moveColumns)
+    .select(moveRequestId.as('moveRequestId'))
     .where('id', '=', replacesId)
     .where('patientId', '=', patientId)
     .where('dentistId', '=', calendar.dentistId)

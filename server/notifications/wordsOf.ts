@@ -9,8 +9,7 @@ export function wordsOf(log: Log): Words {
   const { title, body } = plainWordsOf(log);
   const previousStartAt =
     log.facts.kind === 'status' ? log.facts.previousStartAt : undefined;
-  const isForRelative =
-    log.patientKind === 'family' && log.userId !== log.dentistId;
+  const isForRelative = log.isAboutRelative && log.userId !== log.dentistId;
   return {
     title: previousStartAt ? wording.movedTitle : title,
     body: [

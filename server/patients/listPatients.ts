@@ -16,7 +16,7 @@ import { isDueForRecall } from '../recall/isDue';
 import { notFound } from '../Refusal';
 import { selectStatusCounts, sumByStatus } from '../statistics/statusCounts';
 import { nextVisitOfRecord } from './nextVisit';
-import { patientColumns, toPatient } from './patientView';
+import { patientJson } from './patientView';
 
 const cursorShape = z.tuple([z.boolean(), z.string().check(storable), idField]);
 
@@ -31,9 +31,8 @@ function selectPatients({ database, clock }: Context, dentistId: string) {
       'dentistProfiles.userId',
       'patientRecords.dentistId',
     )
-    .select(patientColumns)
     .select([
-      'id',
+      patientJson.as('patient'),
       'foldedName',
       'lastVisitAt',
       nextVisitOfRecord(now),
@@ -46,7 +45,7 @@ function toListedPatient(
   row: InferResult<ReturnType<typeof selectPatients>>[number],
 ): ListedPatient {
   return {
-    ...toPatient(row.id, row),
+    ...row.patient,
     lastVisitAt: row.lastVisitAt?.toISOString() ?? null,
     nextVisitAt: row.nextVisitAt?.toISOString() ?? null,
     dueForRecall: row.dueForRecall,
@@ -91,9 +90,9 @@ export async function listPatients(
     .limit(limit + 1)
     .execute();
   const page = cutPage(rows, limit, row => [
-    row.deleted,
+    row.patient.deleted,
     row.foldedName,
-    row.id,
+    row.patient.id,
   ]);
   return { ...page, items: page.items.map(toListedPatient) };
 }

@@ -1,29 +1,17 @@
 import type { Patient } from '@molaro/core/api/patients';
 import { DELETED_USER_NAME } from '@molaro/core/vocabulary';
+import { sql } from 'kysely';
 
-export const patientColumns = [
-  'patientRecords.kind',
-  'patientRecords.accountId',
-  'patientRecords.fullName',
-  'patientRecords.deleted',
-  'patientRecords.phone',
-  'patientRecords.birthYear',
-  'patientRecords.bookedBy',
-  'patientRecords.visitCount',
-  'patientRecords.noShowCount',
-] as const;
-
-export function toPatient(id: string, row: Omit<Patient, 'id'>): Patient {
-  return {
-    id,
-    kind: row.kind,
-    accountId: row.accountId,
-    fullName: row.deleted ? DELETED_USER_NAME : row.fullName,
-    deleted: row.deleted,
-    phone: row.phone,
-    birthYear: row.birthYear,
-    bookedBy: row.bookedBy,
-    visitCount: row.visitCount,
-    noShowCount: row.noShowCount,
-  };
-}
+/** For a query on `patientRecords`. */
+export const patientJson = sql<Patient>`json_build_object(
+  'id', patient_records.id,
+  'kind', kind,
+  'accountId', account_id,
+  'fullName', case when deleted then ${sql.lit(DELETED_USER_NAME)} else full_name end,
+  'deleted', deleted,
+  'phone', phone,
+  'birthYear', birth_year,
+  'bookedBy', booked_by,
+  'visitCount', visit_count,
+  'noShowCount', no_show_count
+)`;

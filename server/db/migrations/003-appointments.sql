@@ -1,5 +1,10 @@
 create extension if not exists btree_gist;
 
+-- An instant as the API writes it.
+create function iso(instant timestamptz) returns text
+  language sql stable parallel safe
+  return to_char(instant at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
+
 -- Everyone a dentist may find, book or message. `id` is the user's, the family member's, or a
 -- walk-in's own. Names and counts are copied here, so that one index serves the patient list.
 create table patient_records (
