@@ -1,5 +1,6 @@
 import { MAX_MESSAGE_LENGTH } from '@molaro/core/limits';
 import { logins } from '../../../demo/logins';
+import { tokenFor } from '../../web/tokenFor';
 import type { Scene, Stage } from '../scene';
 
 function openList({ press, t }: Stage) {
@@ -23,6 +24,27 @@ async function chooseOption(
 async function send({ type, press, t }: Stage, text: string) {
   await type(t('chat.write'), text);
   await press(t('chat.send'));
+}
+
+/** Gives the signed-in dentist a thread with a new patient. Returns how that patient deletes their account. */
+async function addPassingPatient({ page: { request }, server }: Stage) {
+  const headers = {
+    authorization: `Bearer ${await tokenFor('newcomer', request, server)}`,
+  };
+  const profile = { role: 'patient', fullName: 'Dan Ilieș' };
+  const patient = await (
+    await request.put('/me', { headers, data: profile })
+  ).json();
+  const dentist = await (await request.get('/me')).json();
+  const { nextSlots } = await (
+    await request.get(`/dentists/${dentist.id}`)
+  ).json();
+  await request.post('/appointments', {
+    headers,
+    data: { dentistId: dentist.id, startAt: nextSlots[0].startAt },
+  });
+  await request.post('/conversations', { data: { patientId: patient.id } });
+  return () => request.delete('/me', { headers });
 }
 
 export const scenes: Scene[] = [
@@ -96,6 +118,20 @@ export const scenes: Scene[] = [
         data: { dentistId: items[0].id },
       });
       await openThread(stage, new RegExp(stage.t('chat.noMessages')));
+    },
+  },
+  {
+    name: 'thread-deleted',
+    as: 'newDentist',
+    async show(stage) {
+      const deleteAccount = await addPassingPatient(stage);
+      await openList(stage);
+      await stage.press(new RegExp(stage.t('chat.noMessages')));
+      await send(stage, 'Please bring your last X-ray.');
+      await stage.page
+        .getByLabel(new RegExp(`${stage.t('chat.delivery.sent')}$`))
+        .waitFor();
+      await deleteAccount();
     },
   },
 ];

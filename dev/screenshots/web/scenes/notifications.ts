@@ -10,7 +10,8 @@ export const scenes: WebScene[] = [
     name: 'toast',
     path,
     login: 'newDentist',
-    async arrange({ page, server }) {
+    async arrange({ page, t, server }) {
+      await page.getByText(t('notifications.empty')).waitFor();
       const { request } = page;
       const bearer = (token: string | null) => ({
         authorization: `Bearer ${token}`,
