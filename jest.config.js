@@ -30,4 +30,6 @@ function projectFor(platform) {
 module.exports = {
   projects: ['ios', 'android'].map(projectFor),
   testTimeout: 90_000,
+  // Each worker has its own server: more would use up database connections, and fewer would idle.
+  maxWorkers: 3,
 };
