@@ -1,7 +1,7 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { withPreparedStatements } from './preparedStatements';
+import { PreparingDialect } from './PreparingDialect';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
@@ -29,7 +29,7 @@ export function createPool(
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
+    dialect: new PreparingDialect(pool),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

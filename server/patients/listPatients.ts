@@ -22,23 +22,28 @@ const cursorShape = z.tuple([z.boolean(), z.string().check(storable), idField]);
 
 const PHONE_LIKE = /^[+(\s]*\d[\d\s()./-]*$/;
 
-function selectPatients({ database, clock }: Context, dentistId: string) {
-  const now = clock.now();
+function selectRecords({ database }: Context, dentistId: string) {
   return database
     .selectFrom('patientRecords')
-    .innerJoin(
-      'dentistProfiles',
-      'dentistProfiles.userId',
-      'patientRecords.dentistId',
-    )
-    .select([
-      patientJson.as('patient'),
-      'foldedName',
-      'lastVisitAt',
-      nextVisitOfRecord(now),
-      isDueForRecall(now).as('dueForRecall'),
-    ])
-    .where('dentistId', '=', dentistId);
+    .where('dentistId', '=', dentistId)
+    .orderBy('deleted')
+    .orderBy('foldedName')
+    .orderBy('id');
+}
+
+function isDue({ clock }: Context, dentistId: string) {
+  const recallMonths = sql`(select recall_months from dentist_profiles where user_id = ${dentistId})`;
+  return isDueForRecall(clock.now(), recallMonths);
+}
+
+function selectPatients(context: Context, dentistId: string) {
+  return selectRecords(context, dentistId).select([
+    patientJson.as('patient'),
+    'foldedName',
+    'lastVisitAt',
+    nextVisitOfRecord(context.clock.now()),
+    sql<boolean>`${isDue(context, dentistId)} is true`.as('dueForRecall'),
+  ]);
 }
 
 function toListedPatient(
@@ -68,14 +73,15 @@ export async function listPatients(
   const { limit = DEFAULT_PAGE_SIZE } = query;
   const after = readCursor(query.cursor, cursorShape);
 
-  let matches = selectPatients(context, dentistId);
+  // The index alone answers a search, so only the rows of one page are read.
+  let matches = selectRecords(context, dentistId).select('id');
   for (const pattern of wordsOf(query.q ?? '').map(containing)) {
     matches = matches.where(
       sql<boolean>`(folded_name like ${pattern} or phone like ${pattern})`,
     );
   }
   if (query.due) {
-    matches = matches.where(isDueForRecall(context.clock.now()));
+    matches = matches.where(isDue(context, dentistId));
   }
   if (after) {
     matches = matches.where(
@@ -83,11 +89,8 @@ export async function listPatients(
     );
   }
 
-  const rows = await matches
-    .orderBy('deleted')
-    .orderBy('foldedName')
-    .orderBy('id')
-    .limit(limit + 1)
+  const rows = await selectPatients(context, dentistId)
+    .where(sql<boolean>`id = any(array${matches.limit(limit + 1)})`)
     .execute();
   const page = cutPage(rows, limit, row => [
     row.patient.deleted,

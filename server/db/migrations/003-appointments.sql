@@ -25,7 +25,7 @@ create table patient_records (
   primary key (dentist_id, id),
   check ((kind = 'walk_in') = (account_id is null))
 );
-create index on patient_records (dentist_id, deleted, folded_name, id);
+create index on patient_records (dentist_id, deleted, folded_name, id) include (phone);
 create index on patient_records (account_id);
 create unique index one_record_per_walk_in on patient_records (dentist_id, folded_name, phone)
   nulls not distinct where kind = 'walk_in' and not deleted;
