@@ -132,6 +132,7 @@ export function useCalendarWords() {
       const { title, state, note } = captionOf(entry);
       return {
         title,
+        state,
         detail: state && joined(clinicTimeOf(entry.startAt, timezone), state),
         note,
         spoken: [title, period(entry), state, note].filter(Boolean).join(', '),

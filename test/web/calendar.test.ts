@@ -108,6 +108,19 @@ test('the reason for cancelling reaches the patient', async ({
   });
 });
 
+test('leaving an unsaved note asks first', async ({ page, signIn }) => {
+  const visit = await walkInVisit(dentist, '2027-01-27 10:00');
+  await signIn(dentist, `calendar?appointment=${visit.id}`);
+  await page.getByLabel('Private note').fill('Allergic to latex');
+
+  await page.getByRole('link', { name: 'Patient history' }).click();
+  await dialogButton(page, 'Keep editing').click();
+
+  await expect(page.getByLabel('Private note')).toHaveValue(
+    'Allergic to latex',
+  );
+});
+
 test('a private note is kept', async ({ page, signIn }) => {
   const visit = await walkInVisit(dentist, '2027-01-27 10:00');
   await signIn(dentist, `calendar?appointment=${visit.id}`);

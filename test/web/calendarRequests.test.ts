@@ -137,6 +137,21 @@ test('a request to move shows the time that it would replace', async ({
   await expect(requests(page)).toContainText(/Instead of\s*Wed, 27 Jan, 09:00/);
 });
 
+test('a visit joins “To mark” as it ends, without a reload', async ({
+  page,
+  signIn,
+  setTime,
+}) => {
+  await walkInVisit(dentist, '2027-01-25 09:00');
+  await signIn(dentist, 'calendar');
+  await expect(toMark(page)).toContainText('Nothing to mark');
+
+  await setTime(at('2027-01-25 09:30'));
+  await page.clock.fastForward('01:00');
+
+  await expect(toMark(page)).toContainText('Vlad Oprea');
+});
+
 test('an ended visit is marked from “To mark”', async ({
   page,
   signIn,

@@ -27,7 +27,12 @@ export function AnswerButtons({ appointment, decisions }: Props) {
           variant={isMain ? 'filled' : 'outline'}
           disabled={isOffline}
           loading={isMain && decisions.acceptingId === appointment.id}
-          onClick={() => decisions.decide(appointment, status)}
+          onClick={({ detail: clicks }) => {
+            // The second click of a double one can land on the next card, which has moved up.
+            if (clicks < 2) {
+              decisions.decide(appointment, status);
+            }
+          }}
         >
           {t(`calendar.decisions.${status}.action`)}
         </Button>

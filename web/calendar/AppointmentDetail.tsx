@@ -1,6 +1,7 @@
 import { Anchor, Button, Divider, Group, Stack } from '@mantine/core';
 import { useDecisions } from '@molaro/client/calendar/decisions';
 import { useCalendarWords } from '@molaro/client/calendar/useCalendarWords';
+import { useNoteForm } from '@molaro/client/calendar/useNoteForm';
 import { useIsOffline } from '@molaro/client/state/clientState';
 import { useNow } from '@molaro/client/useNow';
 import type { Appointment } from '@molaro/core/api/appointments';
@@ -8,15 +9,16 @@ import { allowedActions } from '@molaro/core/appointmentRules';
 import { Cake, Info, MessageSquareText } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
+import { Link, useBlocker } from 'react-router';
 import { FailureAlert } from '../common/FailureAlert';
 import { StatusChip } from '../common/StatusChip';
 import { useToasts } from '../common/useToasts';
 import { paths } from '../routes/paths';
+import { DiscardDialog } from '../settings/DiscardDialog';
 import { AnswerButtons } from './AnswerButtons';
 import { AppointmentFacts } from './AppointmentFacts';
 import { DecisionDialog } from './DecisionDialog';
-import { Fact } from './Fact';
+import { Fact } from '../common/Fact';
 import { FormDialog } from './FormDialog';
 import { NoteForm } from './NoteForm';
 import { PatientLine } from './PatientLine';
@@ -39,12 +41,25 @@ export function AppointmentDetail({ appointment, onMoved, onClose }: Props) {
   const [isRescheduling, setIsRescheduling] = useState(false);
   const allowed = allowedActions(appointment, 'dentist', useNow());
   const { patient, status, moveRequestId } = appointment;
+  const note = useNoteForm(appointment, () =>
+    showSuccess(t('calendar.noteSaved')),
+  );
+  const hasUnsavedNote = note.form.formState.isDirty;
+  // The open appointment is part of the address, so this also holds back closing its dialog.
+  const leaving = useBlocker(
+    ({ nextLocation }) =>
+      hasUnsavedNote && !nextLocation.search.includes(appointment.id),
+  );
 
   return (
     <>
       <FormDialog
         title={t('calendar.appointment')}
-        isCovered={isRescheduling || decisions.unconfirmed !== null}
+        isCovered={
+          isRescheduling ||
+          decisions.unconfirmed !== null ||
+          leaving.state === 'blocked'
+        }
         onClose={onClose}
       >
         <Stack>
@@ -103,9 +118,12 @@ export function AppointmentDetail({ appointment, onMoved, onClose }: Props) {
             </Group>
           )}
           <Divider />
-          <NoteForm appointment={appointment} />
+          <NoteForm {...note} />
         </Stack>
       </FormDialog>
+      {leaving.state === 'blocked' && (
+        <DiscardDialog onKeep={leaving.reset} onDiscard={leaving.proceed} />
+      )}
       {decisions.unconfirmed && (
         <DecisionDialog
           decision={decisions.unconfirmed}

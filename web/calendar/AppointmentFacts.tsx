@@ -6,7 +6,7 @@ import type { Appointment } from '@molaro/core/api/appointments';
 import { Calendar, CalendarSync, Clock, Stethoscope } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Fact } from './Fact';
+import { Fact } from '../common/Fact';
 
 interface Props {
   appointment: Appointment;

@@ -4,7 +4,8 @@ import { useCalendarWords } from '@molaro/client/calendar/useCalendarWords';
 import classes from './TimeGrid.module.css';
 
 export function EntryText({ entry }: { entry: Entry }) {
-  const { title, detail, note, spoken } = useCalendarWords().entry(entry);
+  const { title, state, detail, note, spoken } =
+    useCalendarWords().entry(entry);
   return (
     <>
       <VisuallyHidden>{spoken}</VisuallyHidden>
@@ -12,7 +13,8 @@ export function EntryText({ entry }: { entry: Entry }) {
         {title}
       </div>
       <div aria-hidden className={classes.line}>
-        {detail}
+        <span className={classes.wideOnly}>{detail}</span>
+        <span className={classes.narrowOnly}>{state}</span>
       </div>
       <div aria-hidden className={classes.line}>
         {note}

@@ -6,7 +6,7 @@ import { useIsOffline } from '@molaro/client/state/clientState';
 import { ArrowRight, CalendarClock, Clock } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../common/ConfirmDialog';
-import { Fact } from './Fact';
+import { Fact } from '../common/Fact';
 
 export function MoveDialog({ move, mover }: { move: Move; mover: Mover }) {
   const { t } = useTranslation();

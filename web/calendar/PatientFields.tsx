@@ -15,13 +15,13 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PatientLine } from './PatientLine';
 
-/** One of the dentist's patients, or a new name and phone. Whichever appears takes over the focus. */
+/** One of the dentist's patients, or a new name and phone. */
 export function PatientFields({ booking }: { booking: NewAppointmentForm }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const combobox = useCombobox();
   const {
-    form: { control },
+    form: { control, setFocus },
     patient,
     choosePatient,
   } = booking;
@@ -34,7 +34,6 @@ export function PatientFields({ booking }: { booking: NewAppointmentForm }) {
       <Group wrap="nowrap" p="xs" bdrs="md" bg={palette.inset}>
         <PatientLine patient={patient} detail="identity" />
         <ActionIcon
-          autoFocus
           aria-label={t('calendar.changePatient')}
           onClick={() => choosePatient(null)}
         >
@@ -52,6 +51,8 @@ export function PatientFields({ booking }: { booking: NewAppointmentForm }) {
         onOptionSubmit={id => {
           combobox.closeDropdown();
           choosePatient(matches.find(match => match.id === id) ?? null);
+          // The search field goes away, and from this one Enter books.
+          setFocus('time');
         }}
       >
         <Combobox.Target withExpandedAttribute>

@@ -22,6 +22,11 @@
   border: 1px solid var(--palette-border);
 }
 
+.day:focus-visible {
+  outline: 2px solid var(--palette-action);
+  outline-offset: -2px;
+}
+
 .dayEntries {
   margin-inline: 2px;
 }
@@ -94,6 +99,7 @@
   column-gap: 1rem;
   padding: 1px 2px 0 6px;
   overflow: clip;
+  container-type: inline-size;
 }
 
 .line {
@@ -107,6 +113,31 @@
   composes: line;
   font-size: 0.8125rem;
   font-weight: 600;
+}
+
+.narrowOnly {
+  display: none;
+}
+
+/* The grid itself tells the time, so a narrow entry keeps its status. */
+@container (width < 5.75rem) {
+  .wideOnly {
+    display: none;
+  }
+
+  .narrowOnly {
+    display: inline;
+  }
+}
+
+/* A long block keeps its name in sight. */
+.block .line {
+  position: sticky;
+  top: 1lh;
+}
+
+.block .title {
+  top: 0;
 }
 
 .short .entryText {

@@ -18,6 +18,8 @@ export const gridLook: CalendarOptions = {
     joinClassNames(classes.dayName, isToday && classes.today),
   dayHeaderDividerClass: classes.headerRule,
   dayLaneClass: classes.day,
+  // Lets the keyboard scroll a week that has no entry to focus.
+  dayLaneDidMount: ({ el }) => el.setAttribute('tabindex', '0'),
   dayLaneInnerClass: classes.dayEntries,
   slotLaneClass: ({ isMinor }) =>
     joinClassNames(classes.slot, !isMinor && classes.hour),

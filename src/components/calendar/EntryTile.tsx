@@ -18,6 +18,9 @@ import { NarrowTileText, TileText } from './TileText';
 import type { EdgeScroll } from './useEdgeScroll';
 import { useTileDrag } from './useTileDrag';
 
+/** A long entry repeats its caption, so that one is in sight wherever the grid is scrolled. */
+const CAPTION_SPACING = 300;
+
 interface Props {
   tile: Tile;
   grid: Grid;
@@ -39,6 +42,8 @@ export function EntryTile({ tile, grid, edgeScroll, onOpen, onDrop }: Props) {
   const isNarrow = grid.dates.length > 1;
   const width = grid.dayWidth / tile.lanes;
   const height = (tile.end - tile.start) * grid.minuteHeight;
+  const Caption = isNarrow ? NarrowTileText : TileText;
+  const captions = Math.ceil(height / CAPTION_SPACING);
   const frame = {
     top: topOf(tile.start, grid),
     left: tile.day * grid.dayWidth + tile.lane * width,
@@ -62,11 +67,15 @@ export function EntryTile({ tile, grid, edgeScroll, onOpen, onDrop }: Props) {
         >
           {entry.kind === 'block' && <Hatching />}
           <View style={{ width: isNarrow ? 2 : 4, backgroundColor: stripe }} />
-          {isNarrow ? (
-            <NarrowTileText entry={entry} height={height} />
-          ) : (
-            <TileText entry={{ ...entry, ...target }} height={height} />
-          )}
+          <View style={styles.captions}>
+            {Array.from({ length: captions }, (_, index) => (
+              <Caption
+                key={index}
+                entry={{ ...entry, ...target }}
+                height={height / captions}
+              />
+            ))}
+          </View>
         </Touchable>
       </GestureDetector>
       {target && (
@@ -88,6 +97,7 @@ export function EntryTile({ tile, grid, edgeScroll, onOpen, onDrop }: Props) {
 const styles = StyleSheet.create({
   frame: { position: 'absolute', paddingLeft: 2, paddingBottom: 2 },
   onTop: { zIndex: 1 },
+  captions: { flex: 1 },
   tile: { flex: 1, flexDirection: 'row', borderRadius: 6, overflow: 'hidden' },
   held: {
     borderWidth: 1,
