@@ -55,11 +55,14 @@ export function objectionToStatus(
   by: Role,
   now: Date,
 ): Objection {
+  if (to === 'requested') {
+    return appointment.status === to ? undefined : 'wrong_status';
+  }
   const candidates = transitions.filter(
     transition => transition.by === by && transition.to === to,
   );
   if (candidates.length === 0) {
-    return to === 'requested' ? 'wrong_status' : 'wrong_role';
+    return 'wrong_role';
   }
   if (appointment.status === to) {
     return undefined;

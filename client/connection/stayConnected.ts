@@ -16,7 +16,8 @@ export function stayConnected(client: Client): () => void {
     }
     if (!isHealthy) {
       backoff.retryLater(recover);
-    } else if (session.hasToken()) {
+    } else if (session.hasToken() && !socket.active) {
+      // An active socket is already on its way back, and connecting it again would double every event.
       socket.connect();
     }
   }

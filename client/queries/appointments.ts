@@ -41,18 +41,18 @@ export function useAppointment(id: string) {
 /** Submitting again after a lost reply gives the first appointment back, never a second. */
 export function useCreateAppointment() {
   const { api, queryClient } = useClient();
-  const formKey = useRef<string>(undefined);
+  const attempt = useRef<{ content: string; key: string }>(undefined);
   return useMutation({
     mutationFn: (body: NewAppointmentBody) => {
-      formKey.current ??= nanoid();
-      // Another time is another appointment, which the first must not stand in for.
-      return api.appointments.create(
-        body,
-        `${formKey.current}:${body.startAt}`,
-      );
+      const content = JSON.stringify(body);
+      // A corrected form is another appointment, which the first must not stand in for.
+      if (attempt.current?.content !== content) {
+        attempt.current = { content, key: nanoid() };
+      }
+      return api.appointments.create(body, attempt.current.key);
     },
     onSuccess: () => {
-      formKey.current = undefined;
+      attempt.current = undefined;
     },
     onSettled: () => refreshSchedules(queryClient),
   });

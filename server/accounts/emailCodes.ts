@@ -98,5 +98,5 @@ export async function signInWithCode(
     )
     .returning('id')
     .executeTakeFirstOrThrow();
-  return startSession(context, user.id, 'code');
+  return startSession(context, user.id);
 }

@@ -29,11 +29,11 @@ export async function signInWithPassword(
   context: Context,
   { email, password }: LoginBody,
 ): Promise<SignedIn> {
-  const userId = await findOwner(context, email, password);
-  if (!userId) {
+  const owner = await findOwner(context, email, password);
+  if (!owner) {
     throw new Refusal('wrong_credentials');
   }
-  return startSession(context, userId, 'password');
+  return startSession(context, owner.id, owner.passwordHash);
 }
 
 /** Sets or changes the password. A change signs the user's other devices out. */
@@ -85,17 +85,13 @@ async function mayReplacePassword(
     method === 'code' &&
     context.clock.now() <= addMilliseconds(createdAt, FRESH_CODE_SIGN_IN);
   if (passwordHash && email && currentPassword) {
-    return (await findOwner(context, email, currentPassword)) === caller.id;
+    return (await findOwner(context, email, currentPassword))?.id === caller.id;
   }
   return !passwordHash || hasJustProvedEmail;
 }
 
 /** The user with this address and password, if there is one. */
-async function findOwner(
-  context: Context,
-  email: string,
-  password: string,
-): Promise<string | undefined> {
+async function findOwner(context: Context, email: string, password: string) {
   const { database } = context;
   const emailHash = keyedHash(context, email);
 
@@ -127,5 +123,5 @@ async function findOwner(
     .deleteFrom('passwordAttempts')
     .where('id', '=', attempt.id)
     .execute();
-  return user.id;
+  return { id: user.id, passwordHash: user.passwordHash };
 }

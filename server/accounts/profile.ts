@@ -3,8 +3,10 @@ import type {
   ProfileBody,
   User,
 } from '@molaro/core/api/accounts';
+import { sql } from 'kysely';
 import { makeChange, type Change } from '../change';
 import type { Context } from '../context';
+import type { Row } from '../db/tables';
 import { saveDentistProfile } from '../dentists/saveDentistProfile';
 import { copyAccountToRecords } from '../patients/records';
 import { badField, Refusal } from '../Refusal';
@@ -34,6 +36,9 @@ export function saveProfile(
       .executeTakeFirstOrThrow();
     if (fields.role === 'patient') {
       await copyAccountToRecords(change.database, account);
+      if (account.phone !== before.phone) {
+        await redirectQueuedTexts(change, account);
+      }
     } else if (dentist) {
       await saveDentistProfile(change, userId, dentist);
     }
@@ -56,6 +61,20 @@ export function savePreferences(
     }
     return announceUser(change, userId);
   });
+}
+
+/** A retry must not go to a number that its owner has just corrected. */
+async function redirectQueuedTexts(
+  { database }: Change,
+  { id, phone }: Row<'users'>,
+): Promise<void> {
+  await database
+    .updateTable('notificationLogs')
+    .set({ phone })
+    .where('userId', '=', id)
+    .where('channel', '=', sql.lit('sms'))
+    .where('status', '=', 'queued')
+    .execute();
 }
 
 function announceUser(change: Change, userId: string): Promise<User> {

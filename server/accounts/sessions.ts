@@ -3,7 +3,7 @@ import { addMilliseconds, DAY } from '@molaro/core/time';
 import { hash, randomBytes } from 'node:crypto';
 import { makeChange } from '../change';
 import type { Context } from '../context';
-import type { Row } from '../db/tables';
+
 import { disconnectSessions } from '../realtime/sockets';
 import { Refusal } from '../Refusal';
 import type { Caller } from './caller';
@@ -14,13 +14,18 @@ const SESSION_LIFETIME = 90 * DAY;
 /** A token is 256 random bits, so a plain hash is enough to make the stored form useless. */
 export const hashToken = (token: string) => hash('sha256', token, 'hex');
 
+/** `passwordHash` is the one that a password was checked against; a code sign-in has none. */
 export async function startSession(
   context: Context,
   userId: string,
-  method: Row<'sessions'>['method'],
+  passwordHash?: string,
 ): Promise<SignedIn> {
   return makeChange(context, async ({ database, now }) => {
     const account = await lockAccount(database, userId);
+    // The password may have been changed while it was being checked.
+    if (passwordHash && passwordHash !== account.passwordHash) {
+      throw new Refusal('wrong_credentials');
+    }
     if (account.suspendedAt) {
       throw new Refusal('account_suspended');
     }
@@ -29,7 +34,7 @@ export async function startSession(
       .insertInto('sessions')
       .values({
         userId,
-        method,
+        method: passwordHash ? 'password' : 'code',
         tokenHash: hashToken(token),
         createdAt: now,
         expiresAt: addMilliseconds(now, SESSION_LIFETIME),

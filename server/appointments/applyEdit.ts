@@ -1,7 +1,7 @@
 import { isActive, type Role } from '@molaro/core/vocabulary';
 import type { LockedCalendar } from '../calendar/lockCalendar';
 import type { Row } from '../db/tables';
-import { retireReplaced } from '../moves/retireReplaced';
+import { settleMove } from '../moves/settleMove';
 import {
   notifyDentist,
   notifyPatient,
@@ -19,30 +19,33 @@ export async function applyEdit(
   by: Role | 'system',
 ): Promise<void> {
   const { status, startAt } = update;
+  const hasNewStart = startAt && startAt.getTime() !== before.startAt.getTime();
+  const wasRequest = before.status === 'requested';
+
   const after = await updateAppointment(calendar, before.id, {
     ...update,
     ...(status === 'confirmed' && { scheduledAt: calendar.now }),
     ...(status && !isActive(status) && { wantsEarlierSince: null }),
-    ...(startAt && { scheduledAt: calendar.now, reminderSentAt: null }),
+    ...(hasNewStart && { scheduledAt: calendar.now, reminderSentAt: null }),
   });
-
-  const replaced =
-    status === 'confirmed' ? await retireReplaced(calendar, after) : undefined;
-  if (status && before.status === 'requested') {
-    await settleRequestNotice(calendar, after);
-  }
+  const relatedTimes = {
+    ...(hasNewStart && { previousStartAt: before.startAt.toISOString() }),
+    ...(status && wasRequest && (await settleMove(calendar, after))),
+  };
   if (status === 'completed' || status === 'no_show') {
     await recordOutcome(calendar.database, after);
   }
 
   if (status || startAt) {
-    const previousStartAt = (replaced ?? before).startAt;
+    if (wasRequest) {
+      await settleRequestNotice(calendar, after);
+    }
     await notifyPatient(calendar, after, {
-      previousStartAt,
+      ...relatedTimes,
       isOwnDoing: by === 'patient',
     });
     if (by === 'patient') {
-      await notifyDentist(calendar, after, previousStartAt);
+      await notifyDentist(calendar, after, relatedTimes);
     }
   }
   await reviewOffers(calendar, before, after);

@@ -17,6 +17,7 @@ import { makeChange } from '../change';
 import type { Context } from '../context';
 import type { Row } from '../db/tables';
 import { waitingUpdate } from '../offers/waiting';
+import { loadRecord } from '../patients/records';
 import {
   badField,
   notFound,
@@ -130,6 +131,12 @@ async function timeUpdate(
       calendar.now,
     ),
   );
+  if (
+    (await loadRecord(calendar.database, saved.dentistId, saved.recordId))
+      .deleted
+  ) {
+    throw new Refusal('account_deleted');
+  }
   await refuseOverlap(calendar, intervalOf(time), saved.id);
   return time;
 }

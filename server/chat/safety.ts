@@ -22,11 +22,12 @@ export function setBlocked(
       )
       .where('id', '=', conversationId)
       .execute();
-    change.announce(
-      [thread.dentistId, thread.patientId],
-      'conversation:changed',
-      { conversationId },
-    );
+    // Until something is written, the other party doesn't know of the conversation.
+    const told =
+      thread.lastSequence > 0
+        ? [thread.dentistId, thread.patientId]
+        : [party.id];
+    change.announce(told, 'conversation:changed', { conversationId });
     return loadConversation(change.database, party, conversationId);
   });
 }

@@ -20,7 +20,7 @@ export function locateClinic(
     saved &&
     foldText(address) === foldText(saved.address) &&
     (placeId ?? saved.placeId) === saved.placeId;
-  const place = isSamePlace ? saved : matchPlace(address, placeId);
+  const place = isSamePlace ? saved : matchPlace(address, placeId, saved);
 
   // A form that sends the whole profile back repeats the old pin, which is wrong in another town.
   const isLeftOverPin =
@@ -42,9 +42,15 @@ export function locateClinic(
 
 function matchPlace(
   address: string,
-  placeId: string | undefined,
+  sentId: string | undefined,
+  saved?: SavedLocation,
 ): ClinicLocation {
-  const place = placeId ? findPlaceById(placeId) : findPlaces(address)[0];
+  const candidates = findPlaces(address);
+  // Such a form repeats the old place too, which counts only while it fits the address.
+  const isLeftOver =
+    sentId === saved?.placeId && !candidates.some(({ id }) => id === sentId);
+  const placeId = isLeftOver ? undefined : sentId;
+  const place = placeId ? findPlaceById(placeId) : candidates[0];
   if (place) {
     return { ...place, placeId: place.id };
   }

@@ -1,6 +1,6 @@
 import type { Change } from '../change';
 import type { Row } from '../db/tables';
-import type { AppointmentFacts } from './facts';
+import type { AppointmentFacts, RelatedTimes } from './facts';
 import { markEntriesRead } from './markEntriesRead';
 import { queueNotice } from './queueNotice';
 
@@ -24,29 +24,20 @@ export function toPatientOf({
 export function factsOf(
   kind: AppointmentFacts['kind'],
   { status, startAt }: Appointment,
-  previousStartAt = startAt,
+  relatedTimes?: RelatedTimes,
 ): AppointmentFacts {
-  const hasMoved = previousStartAt.getTime() !== startAt.getTime();
-  return {
-    kind,
-    status,
-    startAt: startAt.toISOString(),
-    previousStartAt: hasMoved ? previousStartAt.toISOString() : undefined,
-  };
+  return { kind, status, startAt: startAt.toISOString(), ...relatedTimes };
 }
 
 /** The patient, or the walk-in, hears of every change of status or time. */
 export function notifyPatient(
   change: Change,
   appointment: Appointment,
-  {
-    previousStartAt,
-    isOwnDoing,
-  }: { previousStartAt?: Date; isOwnDoing?: boolean } = {},
+  { isOwnDoing, ...relatedTimes }: RelatedTimes & { isOwnDoing?: boolean } = {},
 ): Promise<void> {
   return queueNotice(change, {
     ...toPatientOf(appointment),
-    facts: factsOf('status', appointment, previousStartAt),
+    facts: factsOf('status', appointment, relatedTimes),
     isRead: isOwnDoing,
   });
 }
@@ -55,7 +46,7 @@ export function notifyPatient(
 export function notifyDentist(
   change: Change,
   appointment: Appointment,
-  previousStartAt?: Date,
+  relatedTimes?: RelatedTimes,
 ): Promise<void> {
   const { id, dentistId, recordId, status } = appointment;
   return queueNotice(change, {
@@ -67,7 +58,7 @@ export function notifyDentist(
     facts: factsOf(
       status === 'requested' ? 'request' : 'status',
       appointment,
-      previousStartAt,
+      relatedTimes,
     ),
   });
 }

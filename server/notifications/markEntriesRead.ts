@@ -16,11 +16,18 @@ export async function markEntriesRead(
   userId: string,
   matching: Entries = {},
 ): Promise<void> {
+  // An entry that another change holds is being read or renewed by it, and waiting could deadlock.
+  const unread = change.database
+    .selectFrom('notificationLogs')
+    .select('id')
+    .where(isUnreadEntry)
+    .where(({ and }) => and({ userId, ...matching }))
+    .forNoKeyUpdate()
+    .skipLocked();
   const { numUpdatedRows } = await change.database
     .updateTable('notificationLogs')
     .set({ read: true })
-    .where(isUnreadEntry)
-    .where(({ and }) => and({ userId, ...matching }))
+    .where('id', 'in', unread)
     .executeTakeFirstOrThrow();
   if (numUpdatedRows > 0) {
     change.announce([userId], 'notification:read', { id: matching.id });

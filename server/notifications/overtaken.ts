@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { selectOpenOffers } from '../offers/listOffers';
+import { selectRecallable } from '../recall/isDue';
 import type { AppointmentFacts } from './facts';
 import type { Log } from './logView';
 
@@ -29,7 +30,10 @@ export async function isOvertaken(
         .where('id', '=', facts.offerId)
         .executeTakeFirst());
     case 'recall':
-      return false;
+      return !(await selectRecallable(database, clock.now())
+        .where('dentistId', '=', log.dentistId)
+        .where('patientRecords.id', '=', log.recordId)
+        .executeTakeFirst());
   }
 }
 

@@ -48,8 +48,14 @@ export async function queueNotice(
       from patient_records join notice on (patient_records.dentist_id, patient_records.id) = (notice.dentist_id, record_id)
       where also_by = 'sms' and phone is not null
       union all
-      -- Only for a new entry, so that a burst sends one email.
-      select 'email', null, null from entry join notice using (id) where also_by = 'email'
+      -- A burst sends one email, and an hour without a message ends it.
+      select 'email', null, null from notice, recipient
+      where also_by = 'email' and not exists (
+        select from notification_logs as unread
+        where (unread.user_id, unread.conversation_id) = (notice.user_id, notice.conversation_id)
+          and unread.channel = 'inapp' and not unread.read
+          and unread.created_at > notice.created_at - interval '1 hour'
+      )
     ),
     deliveries as (
       insert into notification_logs (channel, status, device_token_id, phone, entry_id, ${subjectColumns})

@@ -1,21 +1,27 @@
 import { clinicDateOf, clinicTimeOf } from '@molaro/core/clinicTime';
 import type { Words } from '../wording/wording';
 import { wordings } from '../wording/wordings';
+import type { RelatedTimes } from './facts';
 import type { Log } from './logView';
 
 /** A notice in its recipient's language. Every channel says the same. */
 export function wordsOf(log: Log): Words {
   const wording = wordings[log.language];
   const { title, body } = plainWordsOf(log);
-  const previousStartAt =
-    log.facts.kind === 'status' ? log.facts.previousStartAt : undefined;
+  const { previousStartAt, standingStartAt }: RelatedTimes =
+    log.facts.kind === 'status' ? log.facts : {};
   const isForRelative = log.isAboutRelative && log.userId !== log.dentistId;
   return {
-    title: previousStartAt ? wording.movedTitle : title,
+    title:
+      (previousStartAt && wording.movedTitle) ??
+      (standingStartAt && wording.notMovedTitle) ??
+      title,
     body: [
       body,
       previousStartAt &&
         wording.movedFrom(dateAndTime(previousStartAt, log.timezone)),
+      standingStartAt &&
+        wording.visitStands(dateAndTime(standingStartAt, log.timezone)),
       isForRelative && wording.forRelative(log.patientName),
     ]
       .filter(Boolean)

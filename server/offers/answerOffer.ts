@@ -1,6 +1,7 @@
 import type { Appointment } from '@molaro/core/api/appointments';
 import { applyEdit } from '../appointments/applyEdit';
 import { loadAppointment } from '../appointments/appointmentView';
+import { isRequested } from '../appointments/conditions';
 import { lockCalendar, type LockedCalendar } from '../calendar/lockCalendar';
 import { refuseOverlap } from '../calendar/busyTimes';
 import { intervalOf } from '@molaro/core/intervals';
@@ -36,6 +37,7 @@ export function acceptOffer(
         wantsEarlierSince: null,
       };
       await applyEdit(calendar, appointment, update, 'patient');
+      await withdrawMoveRequest(calendar, appointment.id);
     }
     return loadAppointment(
       change.database,
@@ -57,6 +59,27 @@ export function declineOffer(
       await passOpeningsOn(calendar);
     }
   });
+}
+
+/** Accepted later, a request to move that was left over would undo the earlier time. */
+async function withdrawMoveRequest(
+  calendar: LockedCalendar,
+  appointmentId: string,
+): Promise<void> {
+  const request = await calendar.database
+    .selectFrom('appointments')
+    .selectAll()
+    .where('replacesId', '=', appointmentId)
+    .where(isRequested)
+    .executeTakeFirst();
+  if (request) {
+    await applyEdit(
+      calendar,
+      request,
+      { status: 'cancelled', cancelledBy: 'patient' },
+      'patient',
+    );
+  }
 }
 
 async function lockOffer(change: Change, patientId: string, offerId: string) {

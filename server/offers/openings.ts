@@ -11,11 +11,11 @@ import { loadWaiting, stretchBefore } from './waiting';
 // An opening is time that one change set free. Each waiting visit is offered it at most
 // once, so that saying no to a freed week doesn't bring an offer for every slot in it.
 
-/** The appointment that left the time, if one did, is not offered it back. */
+/** The appointments in `passedIds` are not offered it. */
 export async function offerFreedTime(
   calendar: LockedCalendar,
   freed: Interval[],
-  leftById?: string,
+  passedIds: string[] = [],
 ): Promise<void> {
   const waiting = await loadWaiting(calendar);
   if (waiting.length === 0 || freed.length === 0) {
@@ -26,7 +26,7 @@ export async function offerFreedTime(
     .values({
       dentistId: calendar.dentistId,
       intervals: JSON.stringify(freed),
-      passedIds: leftById ? [leftById] : [],
+      passedIds,
     })
     .execute();
   await passOpeningsOn(calendar);

@@ -28,6 +28,10 @@ export async function reviewOffers(
     await passOpeningsOn(calendar);
   }
   if ((hasMoved || !isActive(after.status)) && before.endAt > calendar.now) {
-    await offerFreedTime(calendar, [oldTime], after.id);
+    // A visit is not offered the time that it left, or that it asked for in vain.
+    const sameVisit = [after.id, after.replacesId, after.replacedById].filter(
+      id => id !== null,
+    );
+    await offerFreedTime(calendar, [oldTime], sameVisit);
   }
 }

@@ -1,5 +1,6 @@
 import { sql, type Expression } from 'kysely';
 import { isActive } from '../appointments/conditions';
+import type { Database } from '../db/database';
 
 /**
  * For a query on `patientRecords`: the last completed visit is as old as the
@@ -14,4 +15,19 @@ export function isDueForRecall(now: Date, recallMonths: Expression<unknown>) {
       where record_id = patient_records.id and dentist_id = patient_records.dentist_id and ${isActive}
     )
   )`;
+}
+
+/** Those who are due, want to hear of it, and could book. */
+export function selectRecallable(database: Database, now: Date) {
+  const isStillOnAccount = sql<boolean>`(kind = 'registered' or exists (select from family_members where id = patient_records.id))`;
+  return database
+    .selectFrom('patientRecords')
+    .innerJoin('dentistProfiles', 'dentistProfiles.userId', 'dentistId')
+    .innerJoin('users', 'users.id', 'accountId')
+    .selectAll('patientRecords')
+    .where('recallMonths', 'is not', null)
+    .where(isDueForRecall(now, sql.ref('recallMonths')))
+    .where('recallEnabled', '=', true)
+    .where('listed', '=', true)
+    .where(isStillOnAccount);
 }

@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import type { Row } from '../db/tables';
 import { BATCH_SIZE, workThrough, type JobProgress } from '../jobs/batch';
 import { queueNotice } from '../notifications/queueNotice';
-import { isDueForRecall } from './isDue';
+import { selectRecallable } from './isDue';
 
 /** Tells each patient who is due for a check-up, once, until their next completed visit. */
 export async function sendRecalls(context: Context): Promise<JobProgress> {
@@ -20,25 +20,9 @@ export async function sendRecalls(context: Context): Promise<JobProgress> {
     .map(({ timezone }) => timezone)
     .filter(timezone => isDaytime(now, timezone));
 
-  const batch = await database
-    .selectFrom('patientRecords')
-    .innerJoin(
-      'dentistProfiles',
-      'dentistProfiles.userId',
-      'patientRecords.dentistId',
-    )
-    .innerJoin('users', 'users.id', 'patientRecords.accountId')
-    .selectAll('patientRecords')
-    .where('recallMonths', 'is not', null)
-    .where(isDueForRecall(now, sql.ref('recallMonths')))
+  const batch = await selectRecallable(database, now)
     .where('recalled', '=', false)
-    .where('recallEnabled', '=', true)
-    .where('listed', '=', true)
     .where(sql<boolean>`timezone = any(${zonesAwake})`)
-    // A relative who was removed from the account can't be booked for.
-    .where(
-      sql<boolean>`(kind = 'registered' or patient_records.id in (select id from family_members))`,
-    )
     .limit(BATCH_SIZE)
     .execute();
 

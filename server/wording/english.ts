@@ -49,6 +49,8 @@ export const english: Wording = {
   message: sender => ({ title: 'New message', body: `${sender} wrote to you` }),
   movedTitle: 'Appointment moved',
   movedFrom: when => `(moved from ${when})`,
+  notMovedTitle: 'Appointment not moved',
+  visitStands: when => `(the visit on ${when} stands)`,
   forRelative: name => `(for ${name})`,
   openTheApp: 'Open the Molaro app to see it.',
   openTheWeb: url => `See it in the Molaro app, or at ${url}`,

@@ -49,6 +49,8 @@ export const romanian: Wording = {
   message: sender => ({ title: 'Mesaj nou', body: `${sender} ți-a scris` }),
   movedTitle: 'Programare mutată',
   movedFrom: when => `(mutată de pe ${when})`,
+  notMovedTitle: 'Programarea nu s-a mutat',
+  visitStands: when => `(vizita de pe ${when} rămâne valabilă)`,
   forRelative: name => `(pentru ${name})`,
   openTheApp: 'Deschide aplicația Molaro pentru detalii.',
   openTheWeb: url => `Vezi detaliile în aplicația Molaro sau la ${url}`,

@@ -30,6 +30,8 @@ export interface Wording {
   message(sender: string): Words;
   movedTitle: string;
   movedFrom(when: string): string;
+  notMovedTitle: string;
+  visitStands(when: string): string;
   forRelative(name: string): string;
   openTheApp: string;
   openTheWeb(url: string): string;

@@ -176,3 +176,17 @@ test('a job that a killed process held runs again', async ({
   await world.runJob('releaseAbandoned');
   expect(await deliveredTexts(world)).toHaveLength(1);
 });
+
+test('a retry goes to the number that the patient has corrected meanwhile', async ({
+  world,
+  patient,
+  dentist,
+}) => {
+  world.smsSender.state = 'down';
+  await confirmedVisit(patient, dentist, WHEN);
+  await world.deliverNotices();
+  await patient.put('/me', { ...patient.user, phone: '0744111222' });
+  world.smsSender.state = 'up';
+  await world.deliverNotices(1);
+  expect(await world.texts()).toMatchObject([{ phone: '+40744111222' }]);
+});

@@ -155,3 +155,16 @@ moveTest(
     ).toBe(404);
   },
 );
+
+moveTest(
+  'the notice of a declined move says that the visit stands',
+  async ({ world, dentist, move }) => {
+    await forgetNotices(world);
+    await setStatus(dentist, move, 'declined');
+    expect(await deliveredTexts(world)).toEqual([
+      expect.stringContaining(
+        'declined (the visit on 01.02.2027 10:00 stands)',
+      ),
+    ]);
+  },
+);

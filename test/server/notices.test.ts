@@ -15,6 +15,7 @@ import {
 } from '../support/notices';
 import { test } from '../support/serverTest';
 import { openChat } from '../support/sockets';
+import { at } from '../support/times';
 import {
   confirmedVisit,
   requestVisit,
@@ -229,6 +230,18 @@ describe('the email about what is unread', () => {
       ['One', 'Two'].map(body => chat.patient.send(chat.id, body)),
     );
     expect(await noticeEmails(world)).toHaveLength(1);
+  });
+
+  test('is sent again for a message that comes a day later', async ({
+    world,
+    patient,
+    dentist,
+  }) => {
+    const chat = await openChat(world, patient, dentist);
+    await chat.patient.send(chat.id, 'One');
+    await world.setTime(at('2027-01-26 08:00'));
+    await chat.patient.send(chat.id, 'Two');
+    expect(await noticeEmails(world)).toHaveLength(2);
   });
 
   test('is not sent once the messages are read', async ({

@@ -188,3 +188,14 @@ offerTest(
     expect(await offersTo(patient)).toEqual([]);
   },
 );
+
+offerTest(
+  'a time that was declined is not offered again when it comes free again',
+  async ({ patient, dentist }) => {
+    await patient.post(
+      `/offers/${(await offered(patient, dentist)).id}/decline`,
+    );
+    await freeUp(dentist);
+    expect(await offersTo(patient)).toEqual([]);
+  },
+);

@@ -80,12 +80,13 @@ describe('a clinic', () => {
     expect(body.dentist).toMatchObject({ lat: 46.7768, lon: 23.5871 });
   });
 
-  test('leaves its old pin behind when it moves to another town', async ({
+  test('leaves its old place and pin behind when it moves to another town', async ({
     dentist,
   }) => {
-    const { lat, lon } = dentist.user.dentist;
+    const { placeId, lat, lon } = dentist.user.dentist;
     const { body } = await saveClinic(dentist, {
       address: 'Bd. Carol I 28, Iași',
+      placeId,
       lat,
       lon,
     });

@@ -121,3 +121,19 @@ test('a reminder does not outlive its visit', async ({
     'Appointment on 02.02.2027 10:00 with Dr. Ioana Mureșan: cancelled',
   ]);
 });
+
+test('a visit that only gets longer is not reminded of again', async ({
+  world,
+  patient,
+  dentist,
+}) => {
+  const visit = await bookedVisit(world, patient, dentist);
+  await runReminders(world, '2027-02-01 09:30');
+  await dentist.patch(
+    `/appointments/${visit.id}`,
+    span('2027-02-02 10:00', 60),
+  );
+  await forgetNotices(world);
+  await runReminders(world, '2027-02-01 10:30');
+  expect(await deliveredTexts(world)).toEqual([]);
+});

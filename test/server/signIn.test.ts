@@ -1,5 +1,5 @@
 import { describe, expect } from 'vitest';
-import { ok } from '../support/http';
+import { callerOf, ok } from '../support/http';
 import {
   codeSentTo,
   registerDevice,
@@ -185,6 +185,20 @@ describe('a password', () => {
     expect(
       (await person.put('/me/password', { password: 'a new password' })).status,
     ).toBe(422);
+  });
+
+  test('that changes while someone signs in with the old one leaves them outside', async ({
+    world,
+    visitor,
+  }) => {
+    const person = await signUpWithPassword(world);
+    const [, login] = await Promise.all([
+      ok(person.put('/me/password', { password: 'a new password' })),
+      visitor.post('/auth/login', { email, password }),
+    ]);
+    expect(
+      (await callerOf(world.url, login.body.token).get('/me')).status,
+    ).toBe(401);
   });
 
   test('that changes signs only the other devices out', async ({ world }) => {

@@ -106,6 +106,8 @@ create table offers (
     check (status in ('open', 'accepted', 'declined', 'lapsed', 'withdrawn'))
 );
 create unique index one_offer_at_a_time on offers (appointment_id) where status = 'open';
+create unique index no_offer_twice on offers (appointment_id, start_at)
+  where status in ('open', 'declined', 'lapsed');
 create index on offers (dentist_id) where status = 'open';
 create index on offers (patient_id);
 
