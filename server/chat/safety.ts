@@ -22,11 +22,12 @@ export function setBlocked(
       )
       .where('id', '=', conversationId)
       .execute();
-    // Until something is written, the other party doesn't know of the conversation.
-    const told =
-      thread.lastSequence > 0
-        ? [thread.dentistId, thread.patientId]
-        : [party.id];
+    // Until something is written, only the one who opened it knows of a conversation.
+    const isKnownToBoth =
+      thread.lastSequence > 0 || thread.startedBy !== party.role;
+    const told = isKnownToBoth
+      ? [thread.dentistId, thread.patientId]
+      : [party.id];
     change.announce(told, 'conversation:changed', { conversationId });
     return loadConversation(change.database, party, conversationId);
   });
