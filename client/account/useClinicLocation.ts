@@ -2,24 +2,18 @@ import { placesQuery, type Place } from '@molaro/core/api/places';
 import type { Coordinates } from '@molaro/core/distance';
 import { foldText } from '@molaro/core/text';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useClient } from '../clientContext';
+import { usePausedText } from '../usePausedText';
 import { pinSchema, type LocationForm } from './profileForms';
 
-const TYPING_PAUSE = 300;
 /** About a metre. */
 const COORDINATE_DIGITS = 5;
 
 /** The places that fit the address, best first. */
 function useMatchingPlaces(typed: string): Place[] {
   const { api } = useClient();
-  const [address, setAddress] = useState(typed);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setAddress(typed), TYPING_PAUSE);
-    return () => clearTimeout(timer);
-  }, [typed]);
+  const address = usePausedText(typed);
 
   const enabled = placesQuery.safeParse({ address }).success;
   const { data } = useQuery({
@@ -39,9 +33,7 @@ export function useClinicLocation(form: LocationForm) {
     name: ['address', 'placeId', 'lat', 'lon'],
   });
   const places = useMatchingPlaces(address);
-  const place = placeId
-    ? places?.find(({ id }) => id === placeId)
-    : places?.[0];
+  const place = placeId ? places.find(({ id }) => id === placeId) : places[0];
   const typed = pinSchema.safeParse({ lat, lon }).data;
   const ownPin =
     typed?.lat !== undefined && typed.lon !== undefined

@@ -1,4 +1,5 @@
 import { palette } from '@molaro/client/palette';
+import { usePausedText } from '@molaro/client/usePausedText';
 import { MAX_QUERY_LENGTH } from '@molaro/core/limits';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
@@ -9,8 +10,6 @@ import { radii, sizes } from '../../styles/measures';
 import { inputText } from '../../styles/typography';
 import { IconButton } from '../common/IconButton';
 
-const TYPING_PAUSE = 250;
-
 interface Props {
   isSearching: boolean;
   /** Called once typing pauses, so that a keystroke neither calls the server nor redraws the list. */
@@ -20,11 +19,9 @@ interface Props {
 export function SearchField({ isSearching, onSearch }: Props) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
+  const searched = usePausedText(text.trim());
 
-  useEffect(() => {
-    const timer = setTimeout(() => onSearch(text.trim()), TYPING_PAUSE);
-    return () => clearTimeout(timer);
-  }, [text, onSearch]);
+  useEffect(() => onSearch(searched), [searched, onSearch]);
 
   return (
     <View style={styles.field}>
