@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import * as gridLayout from '../../src/components/calendar/gridLayout';
@@ -38,6 +38,12 @@ beforeEach(async () => {
   patient = await signUpPatient(world);
 });
 
+function registeredForPushes() {
+  return waitFor(async () =>
+    expect(await world.sql('select token from device_tokens')).toHaveLength(1),
+  );
+}
+
 async function switchOn(label) {
   fireEvent(await screen.findByLabelText(label), 'valueChange', true);
 }
@@ -46,6 +52,7 @@ describe('acceptance checks', () => {
   test('Request reaches dentist', async () => {
     const { device } = await startApp({ as: dentist });
     device.notifications.permission = 'granted';
+    await registeredForPushes();
     await press('Requests');
     await see('No requests waiting');
 
@@ -54,9 +61,11 @@ describe('acceptance checks', () => {
     await world.deliverNotices();
 
     expect(request.status).toBe('requested');
-    expect(await world.pushes()).toMatchObject([
-      { data: { appointmentId: request.id } },
-    ]);
+    await waitFor(() =>
+      expect(device.notifications.displayed).toMatchObject([
+        { data: { appointmentId: request.id } },
+      ]),
+    );
     expect(
       await freeStarts(visitorOf(world), dentist, '2027-01-26'),
     ).not.toContain(request.startAt);
