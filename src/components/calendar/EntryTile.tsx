@@ -96,7 +96,11 @@ export function EntryTile({ tile, grid, edgeScroll, onOpen, onDrop }: Props) {
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute', paddingLeft: 2, paddingBottom: 2 },
-  onTop: { zIndex: 1 },
+  onTop: {
+    zIndex: 1,
+    borderRadius: radii.small,
+    backgroundColor: palette.card,
+  },
   captions: { flex: 1 },
   tile: { flex: 1, flexDirection: 'row', borderRadius: 6, overflow: 'hidden' },
   held: {
