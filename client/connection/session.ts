@@ -37,8 +37,9 @@ export function createSession({
   function forget(ending: typeof signedOut | typeof sessionExpired) {
     token = null;
     socket.disconnect();
-    store.dispatch(ending());
+    // The phone saves the cache as it empties, under the name of whoever is signed in.
     queryClient.clear();
+    store.dispatch(ending());
   }
 
   return {
