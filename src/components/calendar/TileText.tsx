@@ -2,7 +2,12 @@ import type { Entry } from '@molaro/client/calendar/entries';
 import { useCalendarWords } from '@molaro/client/calendar/useCalendarWords';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../styles/measures';
-import { fonts, TIGHT_FONT_SCALE, typography } from '../../styles/typography';
+import {
+  cairo,
+  fonts,
+  TIGHT_FONT_SCALE,
+  typography,
+} from '../../styles/typography';
 import { AppText } from '../common/AppText';
 import { StatusIcon } from './StatusLegend';
 
@@ -75,17 +80,8 @@ export function NarrowTileText({ entry, height }: Props) {
 const styles = StyleSheet.create({
   text: { flex: 1, paddingHorizontal: spacing.small, paddingTop: 3 },
   oneLine: { flexDirection: 'row', gap: spacing.small, paddingTop: 1 },
-  title: {
-    maxWidth: '100%',
-    fontFamily: fonts.semibold,
-    fontSize: 13,
-    lineHeight: 20,
-  },
+  title: { ...cairo(fonts.semibold, 13, 20), maxWidth: '100%' },
   rest: { flexShrink: 1 },
   narrowText: { flex: 1, paddingLeft: 2 },
-  word: {
-    fontFamily: fonts.semibold,
-    fontSize: 10,
-    lineHeight: NARROW_LINE_HEIGHT,
-  },
+  word: cairo(fonts.semibold, 10, NARROW_LINE_HEIGHT),
 });

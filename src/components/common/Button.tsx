@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { radii, sizes, spacing } from '../../styles/measures';
 import { surfaces } from '../../styles/surfaces';
+import { cairo, fonts } from '../../styles/typography';
 import { AppText } from './AppText';
 
 const CLEAR = 'transparent';
@@ -86,5 +87,5 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: sizes.touch },
   label: { flexShrink: 1 },
-  compactLabel: { fontSize: 14 },
+  compactLabel: cairo(fonts.semibold, 14, 24),
 });

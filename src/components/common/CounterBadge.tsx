@@ -1,7 +1,7 @@
 import { palette } from '@molaro/client/palette';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, spacing } from '../../styles/measures';
-import { fonts, TIGHT_FONT_SCALE } from '../../styles/typography';
+import { cairo, fonts, TIGHT_FONT_SCALE } from '../../styles/typography';
 import { AppText } from './AppText';
 
 const LARGEST_SHOWN = 99;
@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     pointerEvents: 'none',
   },
-  count: { fontFamily: fonts.bold, fontSize: 11 },
+  count: cairo(fonts.bold, 11, 18),
 });
