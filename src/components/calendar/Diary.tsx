@@ -18,6 +18,12 @@ import { MoveDialog } from './MoveDialog';
 import { RemoveBlockDialog } from './RemoveBlockDialog';
 import { TimeGrid } from './TimeGrid';
 
+// The preset would also animate the removal of the dialog, which closes in the same frame.
+const SPRING_BACK = {
+  duration: 500,
+  update: { type: 'spring', springDamping: 0.7 },
+} as const;
+
 interface Props {
   date: string;
   time: string | undefined;
@@ -47,7 +53,7 @@ export const Diary = memo(function Diary({
       toast(t('calendar.move.done'));
     },
     onRefused: reason => {
-      LayoutAnimation.spring();
+      LayoutAnimation.configureNext(SPRING_BACK);
       setRefusal(t('calendar.move.refused', { reason }));
     },
   });
