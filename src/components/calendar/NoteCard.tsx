@@ -8,12 +8,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { DiscardDialog } from '../common/DiscardDialog';
 import { FailureNotice } from '../common/FailureNotice';
 import { FormTextField } from '../common/FormTextField';
+import { GuardedSheet } from '../common/GuardedSheet';
 import { InsetNote } from '../common/InsetNote';
 import { SettingsRow } from '../common/SettingsRow';
-import { Sheet } from '../common/Sheet';
 import { useToast } from '../common/Toast';
 
 interface Props {
@@ -62,17 +61,16 @@ function NoteSheet({ appointment, onClose }: Props & { onClose(): void }) {
   const toast = useToast();
   const words = useCalendarWords();
   const isOffline = useIsOffline();
-  const [isAsking, setIsAsking] = useState(false);
   const { form, submit, save } = useNoteForm(appointment, () => {
     toast(t('calendar.noteSaved'));
     onClose();
   });
 
   return (
-    <Sheet
-      visible
+    <GuardedSheet
       title={words.name(appointment.patient)}
-      onClose={form.formState.isDirty ? () => setIsAsking(true) : onClose}
+      hasChanges={form.formState.isDirty}
+      onClose={onClose}
     >
       <FormTextField
         control={form.control}
@@ -90,9 +88,6 @@ function NoteSheet({ appointment, onClose }: Props & { onClose(): void }) {
         busy={save.isPending}
         onPress={submit}
       />
-      {isAsking && (
-        <DiscardDialog onKeep={() => setIsAsking(false)} onDiscard={onClose} />
-      )}
-    </Sheet>
+    </GuardedSheet>
   );
 }

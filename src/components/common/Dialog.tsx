@@ -2,11 +2,12 @@ import { palette } from '@molaro/client/palette';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../styles/measures';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
+import { FormScrollView } from './FormScrollView';
 import { Overlay } from './Overlay';
 
 interface Props {
@@ -41,10 +42,17 @@ export function Dialog({
   children,
 }: Props) {
   const { t } = useTranslation();
+
+  // It stays until the call has ended, since a failure would have nowhere to show.
+  function close() {
+    if (!busy) {
+      onClose();
+    }
+  }
+
   return (
-    <Overlay visible={visible} onClose={onClose} placement="center">
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+    <Overlay visible={visible} onClose={close} placement="center">
+      <FormScrollView
         alwaysBounceVertical={false}
         style={styles.dialog}
         contentContainerStyle={styles.content}
@@ -64,6 +72,7 @@ export function Dialog({
             variant="outlined"
             label={closeLabel ?? t('common.cancel')}
             onPress={onClose}
+            disabled={busy}
             compact
           />
           <Button
@@ -75,7 +84,7 @@ export function Dialog({
             compact
           />
         </ButtonRow>
-      </ScrollView>
+      </FormScrollView>
     </Overlay>
   );
 }

@@ -15,7 +15,10 @@ interface Props {
   children: ReactNode;
 }
 
-/** The scrim under sheets and dialogs. A tap on it closes, as Android's back button does. */
+/**
+ * The scrim under sheets and dialogs. A tap on it closes, as Android's back button does.
+ * Never open one over another: when two close together, iOS leaves the lower one on screen.
+ */
 export function Overlay({ visible, onClose, placement, children }: Props) {
   const insets = useSafeAreaInsets();
   return (

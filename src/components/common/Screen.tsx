@@ -1,15 +1,11 @@
 import { palette } from '@molaro/client/palette';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../styles/measures';
 import { surfaces } from '../../styles/surfaces';
+import { FormScrollView } from './FormScrollView';
 import { StatusBanners } from './StatusBanners';
 
 interface Props {
@@ -61,12 +57,9 @@ export function Screen({ children, footer, headerless }: Props) {
 export function ScrollScreen({ children, ...screenProps }: Props) {
   return (
     <Screen {...screenProps}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={surfaces.page}
-      >
+      <FormScrollView contentContainerStyle={surfaces.page}>
         {children}
-      </ScrollView>
+      </FormScrollView>
     </Screen>
   );
 }

@@ -2,16 +2,11 @@ import { palette } from '@molaro/client/palette';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Animated,
-  PanResponder,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, PanResponder, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing } from '../../styles/measures';
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 
@@ -88,13 +83,12 @@ function Panel({ title, onClose, children }: Omit<Props, 'visible'>) {
           />
         </View>
       </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FormScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}
       >
         {children}
-      </ScrollView>
+      </FormScrollView>
     </Animated.View>
   );
 }

@@ -1,60 +1,27 @@
 import { useFormats } from '@molaro/client/formats/useFormats';
 import { palette } from '@molaro/client/palette';
-import { addDays, consecutiveDates } from '@molaro/core/clinicTime';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useTranslation } from 'react-i18next';
+import { consecutiveDates } from '@molaro/core/clinicTime';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../styles/measures';
 import { surfaces } from '../../styles/surfaces';
 import { fonts, TIGHT_FONT_SCALE } from '../../styles/typography';
 import { AppText } from './AppText';
-import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
+import { WeekPager, type WeekPagerProps } from './WeekPager';
 
-interface Props {
-  /** The first of the seven dates. */
-  from: string;
+interface Props extends WeekPagerProps {
   selected: string | undefined;
   onSelect(date: string): void;
-  /** An arrow without its handler is disabled. */
-  onPrevious?(): void;
-  onNext?(): void;
   /** Greys a day that has nothing to offer. It can still be chosen. */
   isQuiet?(date: string): boolean;
 }
 
-export function WeekStrip({
-  from,
-  selected,
-  onSelect,
-  onPrevious,
-  onNext,
-  isQuiet,
-}: Props) {
-  const { t } = useTranslation();
-  const formats = useFormats();
+export function WeekStrip({ selected, onSelect, isQuiet, ...pager }: Props) {
   return (
     <View style={[surfaces.card, styles.strip]}>
+      <WeekPager {...pager} />
       <View style={styles.row}>
-        <IconButton
-          icon={ChevronLeft}
-          label={t('common.previousWeek')}
-          disabled={!onPrevious}
-          onPress={() => onPrevious?.()}
-        />
-        <AppText variant="strong" colour="heading" centred style={styles.span}>
-          {formats.dateSpan(from, addDays(from, 6))}
-        </AppText>
-        <IconButton
-          icon={ChevronRight}
-          label={t('common.nextWeek')}
-          disabled={!onNext}
-          onPress={() => onNext?.()}
-        />
-      </View>
-      <View style={styles.row}>
-        {consecutiveDates(from, 7).map(date => (
+        {consecutiveDates(pager.from, 7).map(date => (
           <DayCell
             key={date}
             date={date}
@@ -119,7 +86,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.gutter,
   },
   row: { flexDirection: 'row', alignItems: 'center' },
-  span: { flex: 1 },
   // The gap lies inside the target, which keeps it 44 wide on a 360-wide phone.
   target: { flex: 1, paddingHorizontal: 3 },
   cell: {

@@ -1,8 +1,7 @@
 import type { Submission } from '@molaro/client/account/useSubmission';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { SubmitButton } from '../account/SubmitButton';
-import { DiscardDialog } from '../common/DiscardDialog';
-import { Sheet } from '../common/Sheet';
+import { GuardedSheet } from '../common/GuardedSheet';
 
 interface Props {
   title: string;
@@ -12,18 +11,14 @@ interface Props {
 }
 
 export function FormSheet({ title, submission, onClose, children }: Props) {
-  const [isAsking, setIsAsking] = useState(false);
   return (
-    <Sheet
-      visible
+    <GuardedSheet
       title={title}
-      onClose={submission.hasChanges ? () => setIsAsking(true) : onClose}
+      hasChanges={submission.hasChanges}
+      onClose={onClose}
     >
       {children}
       <SubmitButton submission={submission} />
-      {isAsking && (
-        <DiscardDialog onKeep={() => setIsAsking(false)} onDiscard={onClose} />
-      )}
-    </Sheet>
+    </GuardedSheet>
   );
 }

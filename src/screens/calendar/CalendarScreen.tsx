@@ -8,6 +8,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ClinicPicker } from '../../components/calendar/ClinicPicker';
 import { Diary } from '../../components/calendar/Diary';
 import { FloatingButtons } from '../../components/calendar/FloatingButtons';
 import { OptionsSheet } from '../../components/calendar/OptionsSheet';
@@ -31,6 +32,7 @@ export function CalendarScreen({
   const [view, setView] = useState<CalendarView>('day');
   const [showsCalledOff, setShowsCalledOff] = useState(false);
   const [hasOptionsOpen, setHasOptionsOpen] = useState(false);
+  const [isPickingDate, setIsPickingDate] = useState(false);
   const { date = today, time } = route.params ?? {};
   const week = weekOf(date);
   const isWeek = view === 'week';
@@ -39,8 +41,10 @@ export function CalendarScreen({
   const goTo = (next: string | undefined) =>
     navigation.setParams({ date: next, time: undefined });
   const paging = {
+    from: week.from,
     onPrevious: () => goTo(addDays(date, -7)),
     onNext: () => goTo(addDays(date, 7)),
+    onGoToDate: () => setIsPickingDate(true),
   };
 
   function openDay(day: string) {
@@ -62,7 +66,6 @@ export function CalendarScreen({
         <View style={styles.strip}>
           <WeekStrip
             {...paging}
-            from={week.from}
             selected={date}
             onSelect={goTo}
             isQuiet={day => workingIntervalsOn(day, schedule).length === 0}
@@ -70,14 +73,7 @@ export function CalendarScreen({
         </View>
       )}
       <View style={[styles.sheet, isWeek ? styles.weekSheet : styles.daySheet]}>
-        {isWeek && (
-          <WeekHeading
-            {...paging}
-            week={week}
-            today={today}
-            onSelect={openDay}
-          />
-        )}
+        {isWeek && <WeekHeading {...paging} today={today} onSelect={openDay} />}
         <Diary
           date={date}
           time={time}
@@ -95,8 +91,15 @@ export function CalendarScreen({
           date={date}
           showsCalledOff={showsCalledOff}
           onShowCalledOff={setShowsCalledOff}
-          onDate={goTo}
           onClose={() => setHasOptionsOpen(false)}
+        />
+      )}
+      {isPickingDate && (
+        <ClinicPicker
+          mode="date"
+          value={date}
+          onChange={goTo}
+          onClose={() => setIsPickingDate(false)}
         />
       )}
     </Screen>
