@@ -17,7 +17,7 @@ interface Draft extends Writer {
   text: string;
 }
 
-export interface OutboxState {
+interface OutboxState {
   /** In the order of sending. */
   entries: OutboxEntry[];
   drafts: Draft[];

@@ -2,7 +2,7 @@ import type { Conversation, Message } from '@molaro/core/api/chat';
 import { clinicDateOf, clinicTimeOf } from '@molaro/core/clinicTime';
 import type { OutboxEntry } from './outboxSlice';
 
-export type Delivery = 'waiting' | 'failed' | 'sent' | 'read';
+type Delivery = 'waiting' | 'failed' | 'sent' | 'read';
 
 /** One bubble. */
 export interface ThreadRow {

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../clientContext';
 import { useFormats } from '../formats/useFormats';
-import { usePagedQuery } from '../queries/usePagedQuery';
+import { loadMore, usePagedQuery } from '../queries/usePagedQuery';
 import { useNow } from '../useNow';
 import { messagesKey } from './messageCache';
 import { threadRows, type ThreadRow } from './threadRows';
@@ -50,11 +50,6 @@ export function useThread(conversation: Conversation, isOnScreen = true) {
       }
       return date === today ? t('formats.today') : formats.day(date, timezone);
     },
-    /** Loads earlier messages. After a failure it leaves retrying to the user. */
-    onNearTop() {
-      if (query.hasNextPage && !query.isFetching && !query.isError) {
-        query.fetchNextPage();
-      }
-    },
+    onNearTop: () => loadMore(query),
   };
 }

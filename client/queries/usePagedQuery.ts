@@ -40,3 +40,10 @@ export function usePagedQuery<Item>({
     placeholderData: keepsPrevious ? keepPreviousData : undefined,
   });
 }
+
+/** For a list that is scrolled near its end. After a failure it leaves retrying to the user. */
+export function loadMore<Item>(query: PagedQuery<Item>): void {
+  if (query.hasNextPage && !query.isFetching && !query.isError) {
+    query.fetchNextPage();
+  }
+}

@@ -1,7 +1,7 @@
 import type { Language } from '@molaro/core/vocabulary';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface PreferencesState {
+interface PreferencesState {
   /** Null until chosen on this device. */
   language: Language | null;
 }

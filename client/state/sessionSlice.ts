@@ -1,7 +1,7 @@
 import type { User } from '@molaro/core/api/accounts';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface SessionState {
+interface SessionState {
   user: User | null;
   /** `unknown` until the token store has answered. Only `user` is saved on a device. */
   token: 'unknown' | 'present' | 'absent';

@@ -47,7 +47,7 @@ export type RootRoutes = {
   BlockTime: TimeDraft;
 
   Chat: { conversationId: string };
-  /** Finds or starts the conversation with that user, then gives way to Chat. */
+  /** Finds or starts the conversation with that user, and shows it as Chat does. */
   OpenChat: { counterpartId: string };
   Notifications: undefined;
 

@@ -20,7 +20,7 @@ export interface DeviceServices {
 
 type Unsubscribe = () => void;
 
-export interface DeviceSettings {
+interface DeviceSettings {
   apiUrl: string;
   /** The phone's language as a BCP 47 tag, such as `ro-RO`. */
   locale: string;

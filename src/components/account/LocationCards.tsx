@@ -5,9 +5,9 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../common/Card';
 import { Field } from '../common/Field';
+import { RadioRow } from '../common/RadioRow';
 import { TextField } from '../common/TextField';
 import { PinCard } from './PinCard';
-import { RadioRow } from './RadioRow';
 
 export function LocationCards({ form }: { form: LocationForm }) {
   const { t } = useTranslation();

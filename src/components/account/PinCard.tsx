@@ -1,9 +1,7 @@
 import type { LocationForm } from '@molaro/client/account/profileForms';
-import { palette } from '@molaro/client/palette';
 import type { Coordinates } from '@molaro/core/distance';
 import { useMutation } from '@tanstack/react-query';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useDevice } from '../../services/DeviceProvider';
@@ -12,6 +10,7 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { FormTextField } from '../common/FormTextField';
+import { MapPlaceholder } from '../common/MapPlaceholder';
 import { Notice } from '../common/Notice';
 import { SectionTitle } from '../common/SectionTitle';
 
@@ -39,14 +38,7 @@ export function PinCard({ form, pin, onMove }: Props) {
       <MapView
         draggablePin={{ ...pin, label: t('account.location.pin'), onMove }}
         style={styles.map}
-        placeholder={
-          <View style={styles.noMap}>
-            <MapPin size={32} color={palette.bandStart} />
-            <AppText variant="small" colour="secondary" centred>
-              {t('account.location.noMap')}
-            </AppText>
-          </View>
-        }
+        placeholder={<MapPlaceholder text={t('account.location.noMap')} />}
       />
       <LocateButton onFound={onMove} />
       <View style={styles.coordinates}>
@@ -108,14 +100,6 @@ function LocateButton({ onFound }: { onFound(position: Coordinates): void }) {
 
 const styles = StyleSheet.create({
   map: { height: 200, borderRadius: radii.small, overflow: 'hidden' },
-  noMap: {
-    flex: 1,
-    padding: spacing.large,
-    gap: spacing.small,
-    justifyContent: 'center',
-    alignItems: 'center',
-    backgroundColor: palette.iconTile,
-  },
   coordinates: { flexDirection: 'row', gap: spacing.medium },
   coordinate: { flex: 1, minWidth: 0 },
 });

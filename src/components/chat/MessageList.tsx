@@ -70,6 +70,8 @@ export function MessageList({ conversation }: { conversation: Conversation }) {
       }
       onEndReached={thread.onNearTop}
       maintainVisibleContentPosition={KEEP_POSITION}
+      // Android clips by default, which stops text in an inverted list from being selected.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -1,17 +1,14 @@
 import { useReportForm } from '@molaro/client/chat/useReportForm';
-import { palette } from '@molaro/client/palette';
 import { reportReasons } from '@molaro/core/api/chat';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { radii, sizes, spacing } from '../../styles/measures';
+import { spacing } from '../../styles/measures';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { FailureNotice } from '../common/FailureNotice';
+import { RadioRow } from '../common/RadioRow';
 import { useToast } from '../common/Toast';
-import { Touchable } from '../common/Touchable';
 
 interface Props {
   conversationId: string;
@@ -31,28 +28,19 @@ export function ReportForm({ conversationId, onClose }: Props) {
       <AppText variant="small" colour="secondary">
         {t('chat.reportMessage')}
       </AppText>
-      <View role="radiogroup" aria-label={t('chat.reportReason')}>
-        {reportReasons.map(reason => {
-          const isChosen = reason === report.reason;
-          const Icon = isChosen ? CircleCheck : Circle;
-          return (
-            <Touchable
-              key={reason}
-              role="radio"
-              aria-checked={isChosen}
-              onPress={() => report.choose(reason)}
-              style={[styles.reason, isChosen && styles.chosen]}
-            >
-              <Icon
-                size={20}
-                color={isChosen ? palette.action : palette.placeholder}
-              />
-              <AppText variant="label" colour="heading" style={styles.label}>
-                {t(`chat.reportReasons.${reason}`)}
-              </AppText>
-            </Touchable>
-          );
-        })}
+      <View
+        role="radiogroup"
+        aria-label={t('chat.reportReason')}
+        style={styles.reasons}
+      >
+        {reportReasons.map(reason => (
+          <RadioRow
+            key={reason}
+            label={t(`chat.reportReasons.${reason}`)}
+            checked={reason === report.reason}
+            onPress={() => report.choose(reason)}
+          />
+        ))}
       </View>
       <FailureNotice error={report.error} />
       <ButtonRow>
@@ -74,14 +62,5 @@ export function ReportForm({ conversationId, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  reason: {
-    minHeight: sizes.touch,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.small,
-    paddingHorizontal: spacing.small,
-    borderRadius: radii.small,
-  },
-  chosen: { backgroundColor: palette.iconTile },
-  label: { flex: 1 },
+  reasons: { gap: spacing.tiny },
 });

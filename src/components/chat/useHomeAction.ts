@@ -14,7 +14,7 @@ export function useHomeAction() {
         navigation.navigate('PatientTabs', { screen: 'Search' }, { pop: true }),
     },
     dentist: {
-      label: t('web.openCalendar'),
+      label: t('calendar.open'),
       onPress: () =>
         navigation.navigate(
           'DentistTabs',

@@ -1,6 +1,9 @@
 import { failedWith } from '@molaro/client/connection/ApiError';
 import { palette } from '@molaro/client/palette';
-import type { PagedQuery } from '@molaro/client/queries/usePagedQuery';
+import {
+  loadMore,
+  type PagedQuery,
+} from '@molaro/client/queries/usePagedQuery';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -41,12 +44,6 @@ export function PagedList<Item extends { id: string }>({
     setIsPulled(false);
   }
 
-  function loadMore() {
-    if (query.hasNextPage && !query.isFetching && !query.isError) {
-      query.fetchNextPage();
-    }
-  }
-
   return (
     <FlatList
       data={query.data}
@@ -64,7 +61,7 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponent={
         query.hasNextPage ? <NextPage query={query} /> : null
       }
-      onEndReached={loadMore}
+      onEndReached={() => loadMore(query)}
       refreshControl={
         <RefreshControl
           refreshing={isPulled}

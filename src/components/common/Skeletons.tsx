@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../styles/measures';
 import { Card } from './Card';
 
-export function Skeletons({ count = 3 }: { count?: number }) {
+const CARDS = 3;
+
+export function Skeletons() {
   const { t } = useTranslation();
   return (
     <View
@@ -13,7 +15,7 @@ export function Skeletons({ count = 3 }: { count?: number }) {
       aria-label={t('common.loading')}
       style={styles.column}
     >
-      {Array.from({ length: count }, (_, index) => (
+      {Array.from({ length: CARDS }, (_, index) => (
         <Card key={index}>
           <View style={styles.row}>
             <View style={[styles.shape, styles.picture]} />

@@ -1,3 +1,4 @@
+import { WEEKDAYS } from '@molaro/client/account/weekEdits';
 import { useFormats } from '@molaro/client/formats/useFormats';
 import type { WorkingRange } from '@molaro/core/api/workingHours';
 import { useTranslation } from 'react-i18next';
@@ -6,14 +7,12 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { SectionTitle } from '../common/SectionTitle';
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-
 export function WorkingHoursCard({ hours }: { hours: WorkingRange[] }) {
   const { t } = useTranslation();
   const formats = useFormats();
   return (
     <Card>
-      <SectionTitle>{t('booking.workingHours')}</SectionTitle>
+      <SectionTitle>{t('account.hours.title')}</SectionTitle>
       {WEEKDAYS.map(weekday => {
         const ranges = hours
           .filter(range => range.weekday === weekday)
@@ -25,7 +24,7 @@ export function WorkingHoursCard({ hours }: { hours: WorkingRange[] }) {
               {formats.weekdayName(weekday)}
             </AppText>
             <AppText variant="label" colour={ranges ? 'heading' : 'secondary'}>
-              {ranges || t('booking.closed')}
+              {ranges || t('account.hours.closed')}
             </AppText>
           </View>
         );

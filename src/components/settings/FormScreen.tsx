@@ -1,11 +1,8 @@
 import type { Submission } from '@molaro/client/account/useSubmission';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '../account/SubmitButton';
 import { LeaveGuard } from '../common/LeaveGuard';
 import { ScrollScreen } from '../common/Screen';
-import { useToast } from '../common/Toast';
 
 interface Props {
   submission: Submission;
@@ -32,15 +29,4 @@ export function FormScreen({ submission, notice, children }: Props) {
       />
     </ScrollScreen>
   );
-}
-
-/** Gives what a form's screen does once it has saved. */
-export function useLeaveSaved(): () => void {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const toast = useToast();
-  return () => {
-    toast(t('common.saved'));
-    navigation.goBack();
-  };
 }

@@ -6,9 +6,9 @@ import { languages } from '@molaro/core/vocabulary';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RadioRow } from '../account/RadioRow';
 import { AppText } from '../common/AppText';
 import { FailureNotice } from '../common/FailureNotice';
+import { RadioRow } from '../common/RadioRow';
 import { SettingsRow } from '../common/SettingsRow';
 import { Sheet } from '../common/Sheet';
 

@@ -53,7 +53,7 @@ export function RequestsScreen() {
             title={t(`calendar.${list}.empty`)}
             hint={t(`calendar.${list}.hint`)}
             action={{
-              label: t('web.openCalendar'),
+              label: t('calendar.open'),
               onPress: () =>
                 navigation.navigate('DentistTabs', { screen: 'Calendar' }),
             }}

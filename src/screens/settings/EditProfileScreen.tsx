@@ -6,10 +6,8 @@ import { useAccount } from '@molaro/client/account/signedIn';
 import { ClinicFields } from '../../components/account/ClinicFields';
 import { PatientFields } from '../../components/account/PatientFields';
 import { Card } from '../../components/common/Card';
-import {
-  FormScreen,
-  useLeaveSaved,
-} from '../../components/settings/FormScreen';
+import { FormScreen } from '../../components/settings/FormScreen';
+import { useLeaveSaved } from '../../components/settings/useLeaveSaved';
 
 export function EditProfileScreen() {
   return useAccount().role === 'dentist' ? (

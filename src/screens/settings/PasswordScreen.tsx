@@ -8,10 +8,8 @@ import {
 import { Card } from '../../components/common/Card';
 import { FormTextField } from '../../components/common/FormTextField';
 import { Notice } from '../../components/common/Notice';
-import {
-  FormScreen,
-  useLeaveSaved,
-} from '../../components/settings/FormScreen';
+import { FormScreen } from '../../components/settings/FormScreen';
+import { useLeaveSaved } from '../../components/settings/useLeaveSaved';
 
 export function PasswordScreen() {
   const { t } = useTranslation();

@@ -5,10 +5,8 @@ import {
   HoursProblemNotice,
 } from '../../components/account/HoursCards';
 import { AppText } from '../../components/common/AppText';
-import {
-  FormScreen,
-  useLeaveSaved,
-} from '../../components/settings/FormScreen';
+import { FormScreen } from '../../components/settings/FormScreen';
+import { useLeaveSaved } from '../../components/settings/useLeaveSaved';
 
 export function WorkingHoursScreen() {
   const { t } = useTranslation();

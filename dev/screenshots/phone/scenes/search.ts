@@ -59,7 +59,7 @@ export const scenes: Scene[] = [
     async show(stage) {
       await openDemoDentist(stage);
       await stage.page
-        .getByText(stage.t('booking.closed'))
+        .getByText(stage.t('account.hours.closed'))
         .last()
         .scrollIntoViewIfNeeded();
     },

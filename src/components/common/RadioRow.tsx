@@ -3,8 +3,8 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet } from 'react-native';
 import { radii, sizes, spacing } from '../../styles/measures';
-import { AppText } from '../common/AppText';
-import { Touchable } from '../common/Touchable';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
