@@ -21,6 +21,11 @@ export function DrawnMapView(props: MapViewProps) {
     });
   }
 
+  // Offline, a real map has no tiles.
+  if (!navigator.onLine) {
+    return <View style={props.style}>{props.placeholder}</View>;
+  }
+
   return (
     <View style={[styles.frame, props.style]}>
       <div style={{ position: 'absolute', inset: 0, background: streets }} />
