@@ -1,6 +1,6 @@
 import type { ClinicForm } from '@molaro/client/account/profileForms';
 import { useTranslation } from 'react-i18next';
-import { FormInput } from './FormInput';
+import { FormInput } from '../common/FormInput';
 import { PhoneInput } from './ProfileInputs';
 
 export function ClinicFields({ form: { control } }: { form: ClinicForm }) {

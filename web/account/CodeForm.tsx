@@ -3,9 +3,9 @@ import { useCodeForm } from '@molaro/client/account/useCodeForm';
 import { useIsOffline } from '@molaro/client/state/clientState';
 import { useTranslation } from 'react-i18next';
 import { FailureAlert } from '../common/FailureAlert';
-import { Form } from './Form';
-import { FormInput } from './FormInput';
-import { SubmitButton } from './SubmitButton';
+import { Form } from '../common/Form';
+import { FormInput } from '../common/FormInput';
+import { SubmitButton } from '../common/SubmitButton';
 
 interface Props {
   email: string;

@@ -4,12 +4,12 @@ import {
   type useDentistSetup,
 } from '@molaro/client/account/setup';
 import { useTranslation } from 'react-i18next';
+import { Form } from '../common/Form';
+import { SubmitButton } from '../common/SubmitButton';
 import { ClinicFields } from './ClinicFields';
-import { Form } from './Form';
 import { HoursFields } from './HoursFields';
 import { LocationFields } from './LocationFields';
 import { FirstPasswordInput } from './ProfileInputs';
-import { SubmitButton } from './SubmitButton';
 
 // A keyboard or a screen reader starts each step at its heading.
 const focusOnMount = (heading: HTMLElement | null) => heading?.focus();

@@ -3,7 +3,7 @@ import type { HoursForm } from '@molaro/client/account/profileForms';
 import { useWorkingWeek } from '@molaro/client/account/useWorkingWeek';
 import { palette } from '@molaro/client/palette';
 import { useTranslation } from 'react-i18next';
-import { FormInput } from './FormInput';
+import { FormInput } from '../common/FormInput';
 import { WorkingDayRow } from './WorkingDayRow';
 
 export function HoursFields({ form }: { form: HoursForm }) {

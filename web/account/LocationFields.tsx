@@ -2,7 +2,7 @@ import { Radio, Stack } from '@mantine/core';
 import type { LocationForm } from '@molaro/client/account/profileForms';
 import { useClinicLocation } from '@molaro/client/account/useClinicLocation';
 import { useTranslation } from 'react-i18next';
-import { FormInput } from './FormInput';
+import { FormInput } from '../common/FormInput';
 import { PinFields } from './PinFields';
 
 export function LocationFields({ form }: { form: LocationForm }) {

@@ -1,10 +1,10 @@
 import { Button, Title } from '@mantine/core';
 import type { usePatientSetup } from '@molaro/client/account/setup';
 import { useTranslation } from 'react-i18next';
-import { Form } from './Form';
-import { FormInput } from './FormInput';
+import { Form } from '../common/Form';
+import { FormInput } from '../common/FormInput';
+import { SubmitButton } from '../common/SubmitButton';
 import { FirstPasswordInput, PhoneInput } from './ProfileInputs';
-import { SubmitButton } from './SubmitButton';
 
 interface Props {
   setup: ReturnType<typeof usePatientSetup>;

@@ -4,7 +4,7 @@ import type { Coordinates } from '@molaro/core/distance';
 import { useMutation } from '@tanstack/react-query';
 import { LocateFixed } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { FormInput } from './FormInput';
+import { FormInput } from '../common/FormInput';
 
 const LOCATION_TIMEOUT = 10_000;
 

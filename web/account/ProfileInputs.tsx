@@ -1,6 +1,10 @@
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormInput, FormPasswordInput, type Binding } from './FormInput';
+import {
+  FormInput,
+  FormPasswordInput,
+  type Binding,
+} from '../common/FormInput';
 
 export function PhoneInput<Values extends FieldValues, Output>(
   props: Binding<Values, Output> & { description: string },

@@ -2,9 +2,9 @@ import { Button, Group, SegmentedControl, Title } from '@mantine/core';
 import type { useSignInForm } from '@molaro/client/account/useSignInForm';
 import { palette } from '@molaro/client/palette';
 import { useTranslation } from 'react-i18next';
-import { Form } from './Form';
-import { FormInput, FormPasswordInput } from './FormInput';
-import { SubmitButton } from './SubmitButton';
+import { Form } from '../common/Form';
+import { FormInput, FormPasswordInput } from '../common/FormInput';
+import { SubmitButton } from '../common/SubmitButton';
 
 export function SignInForm({
   control,

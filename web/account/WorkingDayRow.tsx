@@ -1,11 +1,4 @@
-import {
-  ActionIcon,
-  Group,
-  Stack,
-  Switch,
-  Text,
-  TextInput,
-} from '@mantine/core';
+import { ActionIcon, Group, Stack, Switch, Text } from '@mantine/core';
 import type {
   EditableRange,
   WorkingDay,
@@ -13,6 +6,7 @@ import type {
 import { Copy, Plus, X } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TimeInput } from '../common/TimeInput';
 import { CopyDayDialog } from './CopyDayDialog';
 import classes from './WorkingDayRow.module.css';
 
@@ -72,7 +66,7 @@ function RangeInputs({ day, range }: { day: string; range: EditableRange }) {
   return (
     <div>
       <div className={classes.line}>
-        <TextInput
+        <TimeInput
           aria-label={t('account.hours.from', { day })}
           className={classes.time}
           value={start}
@@ -80,7 +74,7 @@ function RangeInputs({ day, range }: { day: string; range: EditableRange }) {
           onChange={event => range.change({ start: event.target.value })}
         />
         <span aria-hidden>–</span>
-        <TextInput
+        <TimeInput
           aria-label={t('account.hours.until', { day })}
           className={classes.time}
           value={end}

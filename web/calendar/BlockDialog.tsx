@@ -1,15 +1,15 @@
-import { Anchor, Group, List, Stack, Switch, TextInput } from '@mantine/core';
+import { Anchor, Group, List, Switch, TextInput } from '@mantine/core';
 import { blockEdges, useBlockForm } from '@molaro/client/calendar/useBlockForm';
 import type { TimeDraft } from '@molaro/client/calendar/visitTime';
 import { useErrorText } from '@molaro/client/strings/useErrorText';
 import type { Block } from '@molaro/core/api/calendar';
 import { MAX_REASON_LENGTH } from '@molaro/core/limits';
 import { useTranslation } from 'react-i18next';
-import { FailureAlert } from '../common/FailureAlert';
+import { Form } from '../common/Form';
+import { FormDialog } from '../common/FormDialog';
+import { SubmitButton } from '../common/SubmitButton';
+import { TimeInput } from '../common/TimeInput';
 import { useToasts } from '../common/useToasts';
-import { FormDialog } from './FormDialog';
-import { SubmitButton } from './SubmitButton';
-import { TimeInput } from './TimeInput';
 import { Warning } from './Warning';
 
 interface Props {
@@ -46,75 +46,78 @@ export function BlockDialog({
       isCovered={isCovered}
       onClose={onClose}
     >
-      <form noValidate onSubmit={submit}>
-        <Stack>
-          <Switch
-            data-autofocus
-            label={t('calendar.block.wholeDays')}
-            {...form.register('isWholeDays')}
-          />
-          {blockEdges.map(edge => {
-            const { value, onChange, dateError, timeError } = edges[edge];
-            return (
-              <Group key={edge} grow align="flex-start" gap="sm">
-                <TextInput
-                  type="date"
-                  label={t(`calendar.block.${edge}.date`)}
-                  value={value.date}
-                  error={errorText.ofField(dateError)}
+      <Form onSubmit={submit}>
+        <Switch
+          data-autofocus
+          label={t('calendar.block.wholeDays')}
+          {...form.register('isWholeDays')}
+        />
+        {blockEdges.map(edge => {
+          const { value, onChange, dateError, timeError } = edges[edge];
+          return (
+            <Group key={edge} grow align="flex-start" gap="sm">
+              <TextInput
+                type="date"
+                label={t(`calendar.block.${edge}.date`)}
+                value={value.date}
+                error={errorText.ofField(dateError)}
+                onChange={({ target }) =>
+                  onChange({ ...value, date: target.value })
+                }
+              />
+              {!isWholeDays && (
+                <TimeInput
+                  label={t(`calendar.block.${edge}.time`)}
+                  value={value.time}
+                  error={errorText.ofField(timeError)}
                   onChange={({ target }) =>
-                    onChange({ ...value, date: target.value })
+                    onChange({ ...value, time: target.value })
                   }
                 />
-                {!isWholeDays && (
-                  <TimeInput
-                    label={t(`calendar.block.${edge}.time`)}
-                    value={value.time}
-                    error={errorText.ofField(timeError)}
-                    onChange={({ target }) =>
-                      onChange({ ...value, time: target.value })
-                    }
-                  />
-                )}
-              </Group>
-            );
-          })}
-          <TextInput
-            label={t('calendar.block.note')}
-            placeholder={t('calendar.noteHint')}
-            maxLength={MAX_REASON_LENGTH}
-            error={errorText.ofField(errors.note)}
-            {...form.register('note')}
-          />
-          {inTheWay ? (
-            <Warning>
-              {t('calendar.block.inTheWay')}
-              <List size="sm" listStyleType="none" p={0}>
-                {inTheWay.map(({ id, patientName, period }) => (
-                  <List.Item key={id}>
-                    <Anchor
-                      component="button"
-                      type="button"
-                      py="xs"
-                      ta="left"
-                      fw={600}
-                      inherit
-                      onClick={() => onOpenAppointment(id)}
-                    >
-                      {patientName} · {period}
-                    </Anchor>
-                  </List.Item>
-                ))}
-              </List>
-            </Warning>
-          ) : (
-            <FailureAlert error={save.error} />
-          )}
-          <SubmitButton loading={save.isPending}>
-            {t('calendar.block.action')}
-          </SubmitButton>
-        </Stack>
-      </form>
+              )}
+            </Group>
+          );
+        })}
+        <TextInput
+          label={t('calendar.block.note')}
+          placeholder={t('calendar.noteHint')}
+          autoComplete="off"
+          maxLength={MAX_REASON_LENGTH}
+          error={errorText.ofField(errors.note)}
+          {...form.register('note')}
+        />
+        {inTheWay && (
+          <Warning>
+            {t('calendar.block.inTheWay')}
+            <List size="sm" listStyleType="none" p={0}>
+              {inTheWay.map(({ id, patientName, period }) => (
+                <List.Item key={id}>
+                  <Anchor
+                    component="button"
+                    type="button"
+                    py="xs"
+                    ta="left"
+                    fw={600}
+                    inherit
+                    onClick={() => onOpenAppointment(id)}
+                  >
+                    {patientName} · {period}
+                  </Anchor>
+                </List.Item>
+              ))}
+            </List>
+          </Warning>
+        )}
+        <SubmitButton
+          ml="auto"
+          submission={{
+            isPending: save.isPending,
+            error: inTheWay ? null : save.error,
+          }}
+        >
+          {t('calendar.block.action')}
+        </SubmitButton>
+      </Form>
     </FormDialog>
   );
 }

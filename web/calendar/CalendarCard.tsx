@@ -1,4 +1,5 @@
 import { Box, Card, LoadingOverlay } from '@mantine/core';
+import { notifications } from '@mantine/notifications';
 import { entriesOf, type Entry } from '@molaro/client/calendar/entries';
 import { weekOf } from '@molaro/client/calendar/grid';
 import { useMove } from '@molaro/client/calendar/useMove';
@@ -6,7 +7,6 @@ import { useSchedule } from '@molaro/client/calendar/useSchedule';
 import { visitTimeOf, type TimeDraft } from '@molaro/client/calendar/visitTime';
 import { useCalendar } from '@molaro/client/queries/calendar';
 import type { Block } from '@molaro/core/api/calendar';
-import { notifications } from '@mantine/notifications';
 import { Undo2 } from 'lucide-react';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';

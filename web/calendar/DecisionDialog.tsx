@@ -9,8 +9,8 @@ import { MAX_REASON_LENGTH } from '@molaro/core/limits';
 import { CalendarX, CircleCheck, UserX } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../common/ConfirmDialog';
+import { useReturnFocus } from '../common/useReturnFocus';
 import { useToasts } from '../common/useToasts';
-import { useReturnFocus } from './useReturnFocus';
 
 const icons = {
   declined: CalendarX,

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { FormDialog } from '../common/FormDialog';
 import { QueryView } from '../common/QueryView';
-import { FormDialog } from './FormDialog';
 
 interface Props {
   title: string;

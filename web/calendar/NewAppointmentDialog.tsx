@@ -11,11 +11,11 @@ import { Ban } from 'lucide-react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FailureAlert } from '../common/FailureAlert';
+import { FormDialog } from '../common/FormDialog';
+import { SubmitButton } from '../common/SubmitButton';
 import { useToasts } from '../common/useToasts';
-import { FormDialog } from './FormDialog';
 import { LoadingDialog } from './LoadingDialog';
 import { PatientFields } from './PatientFields';
-import { SubmitButton } from './SubmitButton';
 import { VisitTimeFields } from './VisitTimeFields';
 
 interface Props {
@@ -90,7 +90,7 @@ export function NewAppointmentDialog({
                 {t('calendar.block.instead')}
               </Button>
             )}
-            <SubmitButton loading={save.isPending}>
+            <SubmitButton submission={{ isPending: save.isPending }} ml="auto">
               {t('calendar.book')}
             </SubmitButton>
           </Group>

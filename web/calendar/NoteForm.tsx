@@ -3,8 +3,7 @@ import type { useNoteForm } from '@molaro/client/calendar/useNoteForm';
 import { useErrorText } from '@molaro/client/strings/useErrorText';
 import { MAX_NOTE_LENGTH } from '@molaro/core/limits';
 import { useTranslation } from 'react-i18next';
-import { FailureAlert } from '../common/FailureAlert';
-import { SubmitButton } from './SubmitButton';
+import { SubmitButton } from '../common/SubmitButton';
 
 export function NoteForm({
   form,
@@ -27,8 +26,7 @@ export function NoteForm({
         error={errorText.ofField(errors.dentistNote)}
         {...form.register('dentistNote')}
       />
-      <FailureAlert error={save.error} />
-      <SubmitButton size="sm" disabled={!isDirty} loading={save.isPending}>
+      <SubmitButton size="sm" disabled={!isDirty} submission={save} ml="auto">
         {t('calendar.saveNote')}
       </SubmitButton>
     </Stack>

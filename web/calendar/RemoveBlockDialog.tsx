@@ -5,8 +5,8 @@ import type { Block } from '@molaro/core/api/calendar';
 import { Ban } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../common/ConfirmDialog';
+import { useReturnFocus } from '../common/useReturnFocus';
 import { useToasts } from '../common/useToasts';
-import { useReturnFocus } from './useReturnFocus';
 
 export function RemoveBlockDialog({
   block,

@@ -1,13 +1,13 @@
-import { Stack, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import { useCalendarWords } from '@molaro/client/calendar/useCalendarWords';
 import { useRescheduleForm } from '@molaro/client/calendar/useRescheduleForm';
 import type { Appointment } from '@molaro/core/api/appointments';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FailureAlert } from '../common/FailureAlert';
+import { Form } from '../common/Form';
+import { FormDialog } from '../common/FormDialog';
+import { SubmitButton } from '../common/SubmitButton';
 import { useToasts } from '../common/useToasts';
-import { FormDialog } from './FormDialog';
-import { SubmitButton } from './SubmitButton';
 import { VisitTimeFields } from './VisitTimeFields';
 
 interface Props {
@@ -28,26 +28,24 @@ export function RescheduleDialog({ appointment, onMoved, onClose }: Props) {
 
   return (
     <FormDialog title={t('calendar.changeTime')} onClose={onClose}>
-      <form noValidate onSubmit={submit}>
-        <Stack>
-          <Text fw={500} c="bright">
-            {words.visit(appointment)}
-          </Text>
-          <FormProvider {...form}>
-            <VisitTimeFields movedId={appointment.id} />
-          </FormProvider>
-          <Text size="sm" c="dimmed">
-            {words.moveNotice(appointment)}
-          </Text>
-          <FailureAlert error={save.error} />
-          <SubmitButton
-            disabled={!form.formState.isDirty}
-            loading={save.isPending}
-          >
-            {t('calendar.move.confirm')}
-          </SubmitButton>
-        </Stack>
-      </form>
+      <Form onSubmit={submit}>
+        <Text fw={500} c="bright">
+          {words.visit(appointment)}
+        </Text>
+        <FormProvider {...form}>
+          <VisitTimeFields movedId={appointment.id} />
+        </FormProvider>
+        <Text size="sm" c="dimmed">
+          {words.moveNotice(appointment)}
+        </Text>
+        <SubmitButton
+          disabled={!form.formState.isDirty}
+          submission={save}
+          ml="auto"
+        >
+          {t('calendar.move.confirm')}
+        </SubmitButton>
+      </Form>
     </FormDialog>
   );
 }

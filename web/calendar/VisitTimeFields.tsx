@@ -10,7 +10,7 @@ import { useVisitTimeFields } from '@molaro/client/calendar/useVisitTimeFields';
 import { useFormats } from '@molaro/client/formats/useFormats';
 import { useErrorText } from '@molaro/client/strings/useErrorText';
 import { useTranslation } from 'react-i18next';
-import { TimeInput } from './TimeInput';
+import { TimeInput } from '../common/TimeInput';
 import classes from './VisitTimeFields.module.css';
 import { Warning } from './Warning';
 

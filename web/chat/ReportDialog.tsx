@@ -1,6 +1,5 @@
 import { Radio, Stack } from '@mantine/core';
 import { useReportForm } from '@molaro/client/chat/useReportForm';
-import { palette } from '@molaro/client/palette';
 import { reportReasons } from '@molaro/core/api/chat';
 import { Flag } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +43,6 @@ export function ReportDialog({ conversationId, name, onClose }: Props) {
           {reportReasons.map(reason => (
             <Radio
               key={reason}
-              styles={{ radio: { borderColor: palette.action } }}
               value={reason}
               label={t(`chat.reportReasons.${reason}`)}
             />

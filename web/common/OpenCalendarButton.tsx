@@ -7,7 +7,7 @@ export function OpenCalendarButton() {
   const { t } = useTranslation();
   return (
     <Button component={Link} to={paths.calendar}>
-      {t('web.openCalendar')}
+      {t('calendar.open')}
     </Button>
   );
 }

@@ -3,12 +3,7 @@ import type { PagedQuery } from '@molaro/client/queries/usePagedQuery';
 import { useTranslation } from 'react-i18next';
 import { FailureAlert } from './FailureAlert';
 
-interface Props {
-  query: PagedQuery<unknown>;
-  label?: string;
-}
-
-export function ShowMoreButton({ query, label }: Props) {
+export function ShowMoreButton({ query }: { query: PagedQuery<unknown> }) {
   const { t } = useTranslation();
   if (!query.hasNextPage) {
     return null;
@@ -22,7 +17,7 @@ export function ShowMoreButton({ query, label }: Props) {
         loading={query.isFetchingNextPage}
         onClick={() => query.fetchNextPage()}
       >
-        {label ?? t('common.showMore')}
+        {t('common.showMore')}
       </Button>
     </Stack>
   );

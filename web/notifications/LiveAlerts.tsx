@@ -22,8 +22,6 @@ export function LiveAlerts() {
       shownIds.add(id);
       toasts.show({
         id,
-        // These come unasked, so they keep clear of the composer.
-        position: 'bottom-left',
         icon: <KindIcon kind={kind} size={16} />,
         message: <Alert notification={notification} />,
       });

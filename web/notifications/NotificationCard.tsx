@@ -6,12 +6,12 @@ import {
   ThemeIcon,
   VisuallyHidden,
 } from '@mantine/core';
+import { useSchedule } from '@molaro/client/calendar/useSchedule';
 import { useFormats } from '@molaro/client/formats/useFormats';
 import { useMarkNotificationRead } from '@molaro/client/notifications/notificationList';
 import type { Notification } from '@molaro/core/api/notifications';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { useClinicTimezone } from '../common/useClinicTimezone';
 import { KindIcon } from './KindIcon';
 import { pathOfNotification } from './pathOfNotification';
 
@@ -22,7 +22,7 @@ export function NotificationCard({
 }) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const timezone = useClinicTimezone();
+  const { timezone } = useSchedule();
   const markRead = useMarkNotificationRead();
   const { id, kind, title, body, read, createdAt } = notification;
 

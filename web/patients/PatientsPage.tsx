@@ -1,7 +1,7 @@
 import { Button, SegmentedControl } from '@mantine/core';
-import { useDebouncedValue } from '@mantine/hooks';
 import { usePatients } from '@molaro/client/queries/patients';
 import { useUser } from '@molaro/client/state/clientState';
+import { usePausedText } from '@molaro/client/usePausedText';
 import { CalendarCheck, Search, Users } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../common/EmptyState';
@@ -13,14 +13,12 @@ import { useAddressState } from '../routes/useAddressState';
 import { PatientSearchField } from './PatientSearchField';
 import { PatientTable } from './PatientTable';
 
-const TYPING_PAUSE = 250;
-
 export function PatientsPage() {
   const { t } = useTranslation();
   const [{ q = '', show }, change] = useAddressState();
   const hasRecall = Boolean(useUser()?.dentist?.recallMonths);
   const due = hasRecall && show === 'due';
-  const [search] = useDebouncedValue(q, TYPING_PAUSE);
+  const search = usePausedText(q);
   const patients = usePatients({ q: search, due });
 
   const filters = (

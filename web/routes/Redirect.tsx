@@ -1,5 +1,5 @@
 import { Navigate, type NavigateProps } from 'react-router';
-import { PageLoader } from '../shell/PageLoader';
+import { PageLoader } from '../common/PageLoader';
 
 /** Replaces the address, and shows a spinner while the new page downloads. */
 export function Redirect({ to, state }: Pick<NavigateProps, 'to' | 'state'>) {

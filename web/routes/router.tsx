@@ -1,7 +1,7 @@
 import { createBrowserRouter, type RouteObject } from 'react-router';
+import { PageLoader } from '../common/PageLoader';
 import { CrashPage } from '../shell/CrashPage';
 import { NotFoundPage } from '../shell/NotFoundPage';
-import { PageLoader } from '../shell/PageLoader';
 import { RootLayout } from '../shell/RootLayout';
 import * as pages from './pages';
 import { paths } from './paths';

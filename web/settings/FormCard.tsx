@@ -2,10 +2,10 @@ import type { Submission } from '@molaro/client/account/useSubmission';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBeforeUnload, useBlocker } from 'react-router';
-import { Form } from '../account/Form';
-import { SubmitButton } from '../account/SubmitButton';
+import { DiscardDialog } from '../common/DiscardDialog';
+import { Form } from '../common/Form';
 import { SectionCard } from '../common/SectionCard';
-import { DiscardDialog } from './DiscardDialog';
+import { SubmitButton } from '../common/SubmitButton';
 
 interface Props {
   title: string;

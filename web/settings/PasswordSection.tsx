@@ -2,7 +2,7 @@ import { Text } from '@mantine/core';
 import { useAccount } from '@molaro/client/account/signedIn';
 import { usePasswordForm } from '@molaro/client/account/usePasswordForm';
 import { useTranslation } from 'react-i18next';
-import { FormPasswordInput } from '../account/FormInput';
+import { FormPasswordInput } from '../common/FormInput';
 import { FormCard } from './FormCard';
 
 export function PasswordSection({ onSaved }: { onSaved(): void }) {

@@ -2,10 +2,10 @@ import { SimpleGrid } from '@mantine/core';
 import { useVisitTypeForm } from '@molaro/client/account/useVisitTypeForm';
 import type { VisitType } from '@molaro/core/api/visitTypes';
 import { useTranslation } from 'react-i18next';
-import { Form } from '../account/Form';
-import { FormInput } from '../account/FormInput';
-import { SubmitButton } from '../account/SubmitButton';
-import { FormDialog } from '../calendar/FormDialog';
+import { Form } from '../common/Form';
+import { FormDialog } from '../common/FormDialog';
+import { FormInput } from '../common/FormInput';
+import { SubmitButton } from '../common/SubmitButton';
 
 interface Props {
   visitType?: VisitType;

@@ -4,10 +4,10 @@ import { selectIsSessionKnown } from '@molaro/client/state/sessionSlice';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Outlet } from 'react-router';
+import { PageLoader } from '../common/PageLoader';
 import { useCloseButtonTheme } from '../styles/useCloseButtonTheme';
 import { LazyToasts } from './LazyToasts';
 import { OfflineBanner } from './OfflineBanner';
-import { PageLoader } from './PageLoader';
 
 /** What surrounds every page, signed in or not. */
 export function RootLayout() {

@@ -1,4 +1,5 @@
 import { Text } from '@mantine/core';
+import { useSchedule } from '@molaro/client/calendar/useSchedule';
 import { useFormats } from '@molaro/client/formats/useFormats';
 import { useStatistics } from '@molaro/client/queries/statistics';
 import { useNow } from '@molaro/client/useNow';
@@ -10,7 +11,6 @@ import { PageHeader } from '../common/PageHeader';
 import { QueryView } from '../common/QueryView';
 import { SectionCard } from '../common/SectionCard';
 import { StatusCountList } from '../common/StatusCountList';
-import { useClinicTimezone } from '../common/useClinicTimezone';
 import { useAddressState } from '../routes/useAddressState';
 import { HeadlineFigures } from './HeadlineFigures';
 import { RangePicker } from './RangePicker';
@@ -21,7 +21,7 @@ import { WeeksCard } from './WeeksCard';
 export function StatisticsPage() {
   const { t } = useTranslation();
   const formats = useFormats();
-  const today = clinicDateOf(useNow(), useClinicTimezone());
+  const today = clinicDateOf(useNow(), useSchedule().timezone);
   const [{ from = '', to = '' }, change] = useAddressState();
   const range = findRangeProblem({ from, to })
     ? defaultStatisticsRange(today)

@@ -23,6 +23,11 @@
   font-weight: 500;
 }
 
+/* In the usual border grey, an empty ring or box is hard to see on white. */
+.choice {
+  border-color: var(--palette-action);
+}
+
 .dialogTitle {
   font-size: 1.25rem;
   font-weight: 600;

@@ -21,7 +21,6 @@ const greys: MantineColorsTuple = [
 ];
 
 const mediumSize = { defaultProps: { size: 'md' } };
-const scrim = { color: palette.scrim, backgroundOpacity: 0.5 };
 
 export const theme = createTheme({
   colors: {
@@ -62,12 +61,8 @@ export const theme = createTheme({
       classNames: { root: classes.button, label: classes.buttonLabel },
     },
     Card: { defaultProps: { radius: 'lg', shadow: 'sm', padding: 'md' } },
-    Checkbox: mediumSize,
+    Checkbox: { ...mediumSize, classNames: { input: classes.choice } },
     Divider: { defaultProps: { color: palette.divider } },
-    Drawer: {
-      defaultProps: { position: 'right', padding: 'lg', overlayProps: scrim },
-      classNames: { title: classes.dialogTitle },
-    },
     Input: { ...mediumSize, classNames: { wrapper: classes.input } },
     InputWrapper: {
       ...mediumSize,
@@ -78,19 +73,17 @@ export const theme = createTheme({
         centered: true,
         radius: 16,
         padding: 'lg',
-        overlayProps: scrim,
+        overlayProps: { color: palette.scrim, backgroundOpacity: 0.5 },
       },
       classNames: { title: classes.dialogTitle },
     },
     NativeSelect: mediumSize,
-    NumberInput: mediumSize,
     PasswordInput: mediumSize,
-    Radio: mediumSize,
+    Radio: { ...mediumSize, classNames: { radio: classes.choice } },
     SegmentedControl: {
       defaultProps: { color: 'teal', radius: 'xl', withItemsBorders: false },
       classNames: { root: classes.segments, label: classes.segmentLabel },
     },
-    Select: mediumSize,
     Switch: mediumSize,
     Table: { defaultProps: { borderColor: palette.divider } },
     Textarea: mediumSize,

@@ -13,7 +13,7 @@ export function useCloseButtonTheme(): MantineThemeOverride {
     };
     const closable = { defaultProps: { closeButtonProps } };
     return {
-      components: { Drawer: closable, Modal: closable, Notification: closable },
+      components: { Modal: closable, Notification: closable },
     };
   }, [t]);
 }

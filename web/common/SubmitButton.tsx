@@ -1,22 +1,22 @@
 import { Button, type ButtonProps } from '@mantine/core';
-import type { Submission } from '@molaro/client/account/useSubmission';
 import { useIsOffline } from '@molaro/client/state/clientState';
-import { FailureAlert } from '../common/FailureAlert';
+import { FailureAlert } from './FailureAlert';
 
 interface Props extends ButtonProps {
-  submission: Submission;
+  submission: { isPending: boolean; error?: unknown };
 }
 
 /** A form's main button, under the reason why the last try failed. */
-export function SubmitButton({ submission, ...buttonProps }: Props) {
+export function SubmitButton({ submission, disabled, ...buttonProps }: Props) {
   const isOffline = useIsOffline();
   return (
     <>
       <FailureAlert error={submission.error} />
       <Button
         type="submit"
+        miw={140}
         loading={submission.isPending}
-        disabled={isOffline}
+        disabled={disabled || isOffline}
         {...buttonProps}
       />
     </>

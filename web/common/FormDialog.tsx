@@ -1,6 +1,6 @@
 import { Modal } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
-import { DiscardDialog } from '../settings/DiscardDialog';
+import { DiscardDialog } from './DiscardDialog';
 import { useReturnFocus } from './useReturnFocus';
 
 interface Props {

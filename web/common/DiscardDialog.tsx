@@ -1,6 +1,6 @@
 import { PencilOff } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../common/ConfirmDialog';
+import { ConfirmDialog } from './ConfirmDialog';
 
 export function DiscardDialog({
   onKeep,
