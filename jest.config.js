@@ -19,10 +19,29 @@ function projectFor(platform) {
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
     roots: ['<rootDir>/src', '<rootDir>/test/phone'],
     testMatch: ['**/*.test.*'],
+    // test/phone/screens.test.ts runs these.
+    testPathIgnorePatterns: ['<rootDir>/test/phone/screens/'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+      // React Native's renderer is large, and compiled already.
+      'Libraries/Renderer/implementations/',
     ],
+    // Looking up a global is slow in Jest's sandbox, and rendering looks these up all the time.
+    sandboxInjectedGlobals: [
+      'Array',
+      'Error',
+      'Map',
+      'Math',
+      'Object',
+      'Reflect',
+      'Set',
+      'String',
+      'Symbol',
+    ],
+    moduleNameMapper: {
+      '^react-native-svg$': '<rootDir>/test/phone/support/fakeSvg.ts',
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
   };
 }

@@ -78,7 +78,9 @@ test('one user’s lists are not restored for another', async () => {
 describe('after hundreds of searches', () => {
   beforeEach(() => {
     for (let search = 0; search < 300; search += 1) {
-      queryClient.setQueryData(['dentists', search], 'ș'.repeat(10_000));
+      queryClient.setQueryData(['dentists', search], 'ș'.repeat(10_000), {
+        updatedAt: 1000 + search,
+      });
     }
   });
 

@@ -1,11 +1,12 @@
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, render, screen } from '@testing-library/react-native';
 import { format } from 'node:util';
-import { AppState } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 import { App } from '../../../src/App';
 import { startNetworkLink } from '../../support/networkLink';
 import { startRemoteWorld, type RemoteWorld } from '../../support/remoteWorld';
 import { createFakeDevice } from './fakeDevice';
-import { gone, see } from './user';
+import { eventually, gone, see } from './user';
 
 // Importing this file gives a test file its own real server, emptied after every test.
 
@@ -14,12 +15,17 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+const PHONE = { width: 394, height: 852, scale: 3, fontScale: 1 };
+
 export let world: RemoteWorld;
 let stopApp;
 let consoleLines = [];
 const appStateListeners = new Set();
 
 beforeAll(async () => {
+  // React records a stack for every element, and Jest asks for a hundred frames of each.
+  Error.stackTraceLimit = 5;
+  Dimensions.set({ window: PHONE, screen: PHONE });
   world = await startRemoteWorld();
 });
 
@@ -37,6 +43,7 @@ beforeEach(() => {
   }
 
   AppState.currentState = 'active';
+  focusManager.setFocused(true);
   AppState.addEventListener.mockImplementation((_, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
@@ -47,12 +54,25 @@ afterEach(async () => {
   await stopApp?.();
   stopApp = undefined;
   await world.reset();
+  jest.clearAllMocks();
   expect(consoleLines).toEqual([]);
 });
 
 function setAppState(state) {
   AppState.currentState = state;
   act(() => appStateListeners.forEach(listener => listener(state)));
+}
+
+/**
+ * The app connects after its first screen shows. It then refetches everything and registers for
+ * pushes, which a test that began sooner would race.
+ */
+function untilConnected({ id }) {
+  return eventually(async () =>
+    expect(
+      await world.sql('select from device_tokens where user_id = $1', [id]),
+    ).not.toHaveLength(0),
+  );
 }
 
 /** Starts the real app on a fake phone: as a visitor, or signed in `as` someone from support/people. */
@@ -73,9 +93,12 @@ export async function startApp({ as: person, locale = 'en-GB' } = {}) {
       unmount();
       return link.stop();
     };
-    await waitFor(() => screen.getAllByText(/./));
+    await see(/./);
   }
   await launch();
+  if (person?.user.role) {
+    await untilConnected(person);
+  }
 
   return {
     device,

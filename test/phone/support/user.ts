@@ -6,27 +6,50 @@ import {
 } from '@testing-library/react-native';
 
 // Screens wait for a real server, possibly on a busy machine.
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
-/** Waits for an enabled button or tab. Of several it takes the last, which is a dialog's if one is open. */
-export async function press(name) {
-  const buttons = await screen.findAllByRole(/^(button|tab)$/, {
-    name,
-    disabled: false,
-  });
-  fireEvent.press(buttons.at(-1));
+export function eventually(check) {
+  return waitFor(check, { interval: 20 });
 }
 
-export async function type(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+/** Hands `use` what `query` finds in the same tick, before a reply from the server can replace it. */
+function whenFound(name, query, use = found => found) {
+  const missing = new Error(`The screen has no “${name}”`);
+  return eventually(() => {
+    const found = query();
+    if (found.length === 0) {
+      throw missing;
+    }
+    return use(found);
+  }).catch(error => {
+    error.message += `\nIt shows: ${textsLike(/./).join(' | ')}`;
+    throw error;
+  });
+}
+
+/** Waits for an enabled button or tab. Of several it takes the last, which is a dialog's if one is open. */
+export function press(name) {
+  return whenFound(
+    name,
+    () => screen.queryAllByRole(/^(button|tab)$/, { name, disabled: false }),
+    buttons => void fireEvent.press(buttons.at(-1)),
+  );
+}
+
+export function type(label, text) {
+  return whenFound(
+    label,
+    () => screen.queryAllByLabelText(label),
+    fields => void fireEvent.changeText(fields.at(-1), text),
+  );
 }
 
 export function see(text) {
-  return screen.findAllByText(text);
+  return whenFound(text, () => screen.queryAllByText(text));
 }
 
 export function gone(text) {
-  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+  return eventually(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 
 /** The texts that match, from the top of the screen down. */

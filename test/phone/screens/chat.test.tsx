@@ -6,12 +6,12 @@ import {
   storedMessages,
   unreadOf,
   write,
-} from '../support/chatting';
-import { ok } from '../support/http';
-import { signUpDentist, signUpPatient } from '../support/people';
-import { confirmedVisit } from '../support/visits';
-import { startApp, world } from './support/app';
-import { gone, press, see, textsLike, type } from './support/user';
+} from '../../support/chatting';
+import { ok } from '../../support/http';
+import { signUpDentist, signUpPatient } from '../../support/people';
+import { confirmedVisit } from '../../support/visits';
+import { startApp, world } from '../support/app';
+import { gone, press, see, textsLike, type } from '../support/user';
 
 let patient, dentist, conversation;
 

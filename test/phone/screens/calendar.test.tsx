@@ -1,15 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
-import * as gridLayout from '../../src/components/calendar/gridLayout';
-import { ok } from '../support/http';
+import * as gridLayout from '../../../src/components/calendar/gridLayout';
+import { ok } from '../../support/http';
 import {
   registerDevice,
   signUpDentist,
   signUpPatient,
   visitorOf,
-} from '../support/people';
-import { at } from '../support/times';
+} from '../../support/people';
+import { at } from '../../support/times';
 import {
   confirmedVisit,
   freeStarts,
@@ -18,20 +17,17 @@ import {
   setStatus,
   span,
   walkInVisit,
-} from '../support/visits';
-import { startApp, world } from './support/app';
-import { pickDateTime } from './support/fakeDeviceViews';
-import { gone, press, see, type } from './support/user';
+} from '../../support/visits';
+import { startApp, world } from '../support/app';
+import { pickDateTime } from '../support/fakeDeviceViews';
+import { gone, press, see, type } from '../support/user';
 
-// The grid's measures on this phone.
-const PHONE = { width: 394, height: 852, scale: 3, fontScale: 1 };
+// The grid's measures on the tests' phone.
 const HOUR_HEIGHT = 92;
 const DAY_WIDTH = 50;
 
 let dentist;
 let patient;
-
-beforeAll(() => Dimensions.set({ window: PHONE, screen: PHONE }));
 
 beforeEach(async () => {
   dentist = await signUpDentist(world);

@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { ok } from '../support/http';
-import { signUpDentist, signUpPatient } from '../support/people';
-import { walkInVisit } from '../support/visits';
-import { startApp, world } from './support/app';
-import { press, see, type } from './support/user';
+import { ok } from '../../support/http';
+import { signUpDentist, signUpPatient } from '../../support/people';
+import { walkInVisit } from '../../support/visits';
+import { startApp, world } from '../support/app';
+import { press, see, type } from '../support/user';
 
 async function openSettings(person) {
   const app = await startApp({ as: person });

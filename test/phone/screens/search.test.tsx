@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { ok } from '../support/http';
-import { signUpDentist, signUpPatient } from '../support/people';
-import { startApp, world } from './support/app';
-import { UnavailableMapView } from './support/fakeDeviceViews';
-import { gone, press, see, textsLike, type } from './support/user';
+import { ok } from '../../support/http';
+import { signUpDentist, signUpPatient } from '../../support/people';
+import { startApp, world } from '../support/app';
+import { UnavailableMapView } from '../support/fakeDeviceViews';
+import { gone, press, see, textsLike, type } from '../support/user';
 
 const SEARCH_FIELD = 'Name, clinic or address';
 const HOME = { lat: 46.77, lon: 23.6 };

@@ -1,15 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { ok } from '../support/http';
+import { ok } from '../../support/http';
 import {
   codeSentTo,
   signIn,
   signUpPatient,
   visitorOf,
-} from '../support/people';
-import { at } from '../support/times';
-import { startApp, world } from './support/app';
-import { dragPinTo, pickDateTime } from './support/fakeDeviceViews';
-import { press, see, textsLike, type } from './support/user';
+} from '../../support/people';
+import { at } from '../../support/times';
+import { startApp, world } from '../support/app';
+import { dragPinTo, pickDateTime } from '../support/fakeDeviceViews';
+import { press, see, textsLike, type } from '../support/user';
 
 const email = 'maria@example.com';
 const password = 'a long password';

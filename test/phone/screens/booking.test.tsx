@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { ok } from '../support/http';
-import { codeSentTo, signUpDentist, signUpPatient } from '../support/people';
-import { at } from '../support/times';
-import { requestVisit, walkInVisit } from '../support/visits';
-import { startApp, world } from './support/app';
-import { gone, press, see, textsLike, type } from './support/user';
+import { ok } from '../../support/http';
+import { codeSentTo, signUpDentist, signUpPatient } from '../../support/people';
+import { at } from '../../support/times';
+import { requestVisit, walkInVisit } from '../../support/visits';
+import { startApp, world } from '../support/app';
+import { gone, press, see, textsLike, type } from '../support/user';
 
 const REASON = 'Reason (optional)';
 const MONDAY_MORNINGS = [{ weekday: 1, start: '09:00', end: '12:00' }];

@@ -1,16 +1,16 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { ok } from '../support/http';
-import { signUpDentist, signUpPatient } from '../support/people';
-import { at } from '../support/times';
+import { ok } from '../../support/http';
+import { signUpDentist, signUpPatient } from '../../support/people';
+import { at } from '../../support/times';
 import {
   confirmedVisit,
   reload,
   requestVisit,
   setStatus,
   walkInVisit,
-} from '../support/visits';
-import { startApp, world } from './support/app';
-import { gone, press, see } from './support/user';
+} from '../../support/visits';
+import { startApp, world } from '../support/app';
+import { gone, press, see } from '../support/user';
 
 let dentist;
 let patient;
