@@ -20,7 +20,7 @@ function findChromium(): string {
 }
 
 /** Makes Playwright start the installed Chromium, with its background traffic turned off. */
-export function chromiumLaunchOptions(): LaunchOptions {
+export function chromiumLaunchOptions(moreFlags: string[] = []): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
@@ -30,6 +30,7 @@ export function chromiumLaunchOptions(): LaunchOptions {
       '--disable-background-networking',
       '--disable-component-update',
       '--disable-sync',
+      ...moreFlags,
     ],
   };
 }

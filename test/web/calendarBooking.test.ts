@@ -8,7 +8,8 @@ import {
   walkInVisit,
 } from '../support/visits';
 import { expectAccessible } from './support/accessibility';
-import { dialogButton, drag, entry, pointAt } from './support/calendar';
+import { drag, entry, pointAt } from './support/calendar';
+import { dialogButton, focusedDialog } from './support/dialogs';
 import { expect, test } from './support/fixtures';
 
 let dentist;
@@ -17,7 +18,8 @@ test.beforeEach(async ({ world }) => {
   dentist = await signUpDentist(world, { offersEarlierTimes: true });
 });
 
-const patientField = page => page.getByRole('combobox', { name: 'Patient' });
+const patientField = page =>
+  focusedDialog(page).getByRole('combobox', { name: 'Patient' });
 
 test('a click on an empty time books a new walk-in there', async ({
   page,
@@ -60,7 +62,7 @@ test('a visit type fills in the duration', async ({ page, signIn }) => {
   await signIn(dentist, `calendar?newFor=${patient.id}`);
 
   await page.getByLabel('Visit type').selectOption('Root canal');
-  await page.getByLabel('Time', { exact: true }).fill('10:00');
+  await focusedDialog(page).getByLabel('Time', { exact: true }).fill('10:00');
   await dialogButton(page, 'Book appointment').click();
 
   await expect(entry(page, 'Vlad Oprea')).toContainText(
@@ -94,7 +96,7 @@ test('booking over a held time withdraws its offer', async ({
 test('closing a half-filled form asks first', async ({ page, signIn }) => {
   await signIn(dentist, 'calendar');
   await page.getByRole('button', { name: 'New appointment' }).click();
-  await page.getByLabel('Reason').fill('Toothache');
+  await focusedDialog(page).getByLabel('Reason').fill('Toothache');
 
   await page.keyboard.press('Escape');
   await dialogButton(page, 'Keep editing').click();
@@ -110,7 +112,7 @@ test('a range selected on the grid can be blocked', async ({
 
   await drag(page, '2027-01-27 12:00', '2027-01-27 13:15');
   await dialogButton(page, 'Block this time instead').click();
-  await page.getByLabel('Note').fill('Supplier visit');
+  await focusedDialog(page).getByLabel('Note').fill('Supplier visit');
   await dialogButton(page, 'Block time').click();
 
   await expect(entry(page, 'Blocked')).toContainText(

@@ -1,16 +1,9 @@
 import { signUpDentist } from '../support/people';
 import { reload, span, walkInVisit } from '../support/visits';
 import { expectAccessible } from './support/accessibility';
-import {
-  dialogButton,
-  drag,
-  dragMouse,
-  entry,
-  pointAt,
-} from './support/calendar';
+import { drag, dragMouse, entry, pointAt } from './support/calendar';
+import { dialogButton, focusedDialog } from './support/dialogs';
 import { expect, test } from './support/fixtures';
-
-test.use({ timezoneId: 'Europe/London' });
 
 let dentist;
 
@@ -18,7 +11,7 @@ test.beforeEach(async ({ world }) => {
   dentist = await signUpDentist(world);
 });
 
-test('a drag across the clock change keeps the clinic’s time', async ({
+test('a drag in London across the clock change keeps the clinic’s time', async ({
   page,
   signIn,
 }) => {
@@ -42,12 +35,9 @@ test('dragging the lower edge lengthens a visit', async ({ page, signIn }) => {
   const visit = await walkInVisit(dentist, '2027-01-27 10:00');
   await signIn(dentist, 'calendar');
 
+  const newEnd = await pointAt(page, '2027-01-27 11:00');
   const { x, y, width, height } = await entry(page, 'Vlad Oprea').boundingBox();
-  await dragMouse(
-    page,
-    [x + width / 2, y + height - 3],
-    await pointAt(page, '2027-01-27 11:00'),
-  );
+  await dragMouse(page, [x + width / 2, y + height - 3], newEnd);
   await expect(page.getByRole('dialog')).toContainText('10:00 – 11:15');
   await expectAccessible(page);
   await dialogButton(page, 'Move').click();
@@ -108,7 +98,9 @@ test('a visit can be moved by keyboard alone', async ({ page, signIn }) => {
 
   await entry(page, 'Vlad Oprea').press('Enter');
   await dialogButton(page, 'Change time').press('Enter');
-  await page.getByLabel('Date', { exact: true }).fill('2027-02-10');
+  await focusedDialog(page)
+    .getByLabel('Date', { exact: true })
+    .fill('2027-02-10');
   await page.getByLabel('Time', { exact: true }).fill('9.30');
   await expectAccessible(page);
   await page.keyboard.press('Enter');

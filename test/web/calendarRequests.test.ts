@@ -15,7 +15,8 @@ import {
   walkInVisit,
 } from '../support/visits';
 import { expectAccessible } from './support/accessibility';
-import { dialogButton, entry } from './support/calendar';
+import { entry } from './support/calendar';
+import { dialogButton, focusedDialog } from './support/dialogs';
 import { expect, test } from './support/fixtures';
 
 let dentist;
@@ -76,7 +77,9 @@ test('the note of a decline reaches the patient', async ({ page, signIn }) => {
   await signIn(dentist, 'calendar');
 
   await requests(page).getByRole('button', { name: 'Decline' }).click();
-  await page.getByLabel('Note for the patient').fill('I am at a course');
+  await focusedDialog(page)
+    .getByLabel('Note for the patient')
+    .fill('I am at a course');
   await expectAccessible(page);
   await dialogButton(page, 'Yes, decline').click();
 

@@ -1,26 +1,30 @@
 import { gzipSync } from 'node:zlib';
 import { expect, test } from './support/fixtures';
 
-test('the first page’s markup, scripts and styles fit in 300 kB gzipped', async ({
-  page,
-}) => {
-  const downloads = [];
-  page.on('response', response => {
-    if (
-      ['document', 'script', 'stylesheet'].includes(
-        response.request().resourceType(),
-      )
-    ) {
-      downloads.push(response.body());
-    }
+test.describe('with an empty cache', () => {
+  test.use({ ownWindow: {} });
+
+  test('the first page’s markup, scripts and styles fit in 300 kB gzipped', async ({
+    page,
+  }) => {
+    const downloads = [];
+    page.on('response', response => {
+      if (
+        ['document', 'script', 'stylesheet'].includes(
+          response.request().resourceType(),
+        )
+      ) {
+        downloads.push(response.body());
+      }
+    });
+
+    await page.goto('./');
+    await expect(page.getByRole('textbox', { name: 'Email' })).toBeVisible();
+
+    const files = await Promise.all(downloads);
+    const bytes = files.reduce((sum, file) => sum + gzipSync(file).length, 0);
+    expect(bytes).toBeLessThanOrEqual(300_000);
   });
-
-  await page.goto('./');
-  await expect(page.getByRole('textbox', { name: 'Email' })).toBeVisible();
-
-  const files = await Promise.all(downloads);
-  const bytes = files.reduce((sum, file) => sum + gzipSync(file).length, 0);
-  expect(bytes).toBeLessThanOrEqual(300_000);
 });
 
 test('the first page’s short style sheet covers every Mantine part on it', async ({

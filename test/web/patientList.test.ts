@@ -96,6 +96,7 @@ test.describe('with a patient, his daughter and a walk-in', () => {
 
   test('a search survives a reload', async ({ page }) => {
     await searchField(page).fill('vlad');
+    await expect(page).toHaveURL(/q=vlad/);
 
     await page.reload();
 
@@ -107,6 +108,7 @@ test.describe('with a patient, his daughter and a walk-in', () => {
     page,
   }) => {
     await searchField(page).fill('vlad');
+    await expect(names(page)).toHaveCount(1);
     await page.getByRole('link', { name: 'Vlad Oprea' }).click();
 
     await page.getByRole('link', { name: 'Back to patients' }).click();

@@ -6,7 +6,7 @@ import {
 } from '../support/people';
 import { walkInVisit } from '../support/visits';
 import { expect, test } from './support/fixtures';
-import { saveToken } from './support/saveToken';
+import { PAGE_WITHOUT_APP, saveToken } from './support/saveToken';
 
 test('a visitor who signs in from another tab reaches the page they asked for', async ({
   page,
@@ -72,7 +72,7 @@ test('signing out in another tab signs this one out, even offline', async ({
   await signIn(await signUpDentist(world), 'patients');
   await expect(page.getByText('No patients yet')).toBeVisible();
   const otherTab = await context.newPage();
-  await otherTab.goto('/health');
+  await otherTab.goto(PAGE_WITHOUT_APP);
   network.cut();
 
   await otherTab.evaluate(() => localStorage.removeItem('token'));

@@ -2,6 +2,7 @@ import { ok } from '../support/http';
 import { signUpDentist, visitorOf } from '../support/people';
 import { at } from '../support/times';
 import { expectAccessible } from './support/accessibility';
+import { focusedDialog } from './support/dialogs';
 import { expect, test as base } from './support/fixtures';
 
 const PIN = { lat: 46.7771, lon: 23.5872 };
@@ -138,12 +139,12 @@ test('a visit type is added, edited and removed', async ({
 }) => {
   await openSection('visit-types');
   await click(page, 'Add a visit type');
-  await page.getByLabel('Name').fill('Crown');
+  await focusedDialog(page).getByLabel('Name').fill('Crown');
   await page.getByLabel('Length (minutes)').fill('90');
   await confirmDialog(page, 'Save');
 
   await click(page, 'Edit Crown');
-  await page.getByLabel('Price in lei').fill('1.200');
+  await focusedDialog(page).getByLabel('Price in lei').fill('1.200');
   await confirmDialog(page, 'Save');
   await expect(page.getByText('1200 lei')).toBeVisible();
   await expectAccessible(page);
@@ -200,7 +201,9 @@ test('a chosen language applies to the page and to the account', async ({
   await page.getByText('Română').click();
 
   await expect(page.getByRole('heading', { name: 'Setări' })).toBeVisible();
-  expect((await ok(dentist.get('/me'))).language).toBe('ro');
+  await expect
+    .poll(() => ok(dentist.get('/me')))
+    .toMatchObject({ language: 'ro' });
 });
 
 test('unsaved changes are not left without a question', async ({

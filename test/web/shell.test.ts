@@ -62,18 +62,24 @@ test('what happened during an outage appears once it ends', async ({
   await expect(offlineBanner(page)).toBeHidden();
 });
 
-test('a page that can’t be downloaded says so and loads on a second try', async ({
-  page,
-  network,
-}) => {
-  network.cut();
-  await page.getByRole('link', { name: 'Statistics' }).click();
-  await expect(page.getByRole('alert')).toContainText('Something went wrong');
+test.describe('with an empty cache', () => {
+  test.use({ ownWindow: {} });
 
-  network.restore();
-  await page.getByRole('button', { name: 'Reload' }).click();
+  test('a page that can’t be downloaded says so and loads on a second try', async ({
+    page,
+    network,
+  }) => {
+    network.cut();
+    await page.getByRole('link', { name: 'Statistics' }).click();
+    await expect(page.getByRole('alert')).toContainText('Something went wrong');
 
-  await expect(page.getByRole('heading', { name: 'Statistics' })).toBeVisible();
+    network.restore();
+    await page.getByRole('button', { name: 'Reload' }).click();
+
+    await expect(
+      page.getByRole('heading', { name: 'Statistics' }),
+    ).toBeVisible();
+  });
 });
 
 test('an unknown address gets an accessible not-found page', async ({
@@ -86,7 +92,9 @@ test('an unknown address gets an accessible not-found page', async ({
 });
 
 test.describe('on a Romanian tablet', () => {
-  test.use({ locale: 'ro-RO', viewport: { width: 820, height: 1180 } });
+  test.use({
+    ownWindow: { locale: 'ro-RO', viewport: { width: 820, height: 1180 } },
+  });
 
   test('the page speaks Romanian and declares it', async ({ page }) => {
     await expect(page.getByRole('heading', { level: 1 })).toHaveText(

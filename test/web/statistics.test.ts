@@ -81,6 +81,7 @@ test('a preset narrows the figures and survives a reload', async ({
   await signIn(dentist, 'statistics');
 
   await page.getByRole('button', { name: 'This month' }).click();
+  await expect(page).toHaveURL(/to=2027-01-31/);
   await page.reload();
 
   await expect(page.getByRole('button', { pressed: true })).toHaveText(

@@ -6,6 +6,8 @@ export async function expectAccessible(page: Page) {
   // A colour that is still fading in would be judged at a passing shade.
   await page.addStyleTag({ content: '* { transition: none !important }' });
   const { violations } = await new AxeBuilder({ page })
+    // Otherwise each check opens a second tab, which only pages with foreign frames need.
+    .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();
   const problems = violations

@@ -7,16 +7,11 @@ export function entry(page: Page, start: string) {
     .getByRole('button', { name: new RegExp(`^${start}`) });
 }
 
-export function dialogButton(page: Page, name: string) {
-  return page
-    .getByRole('dialog')
-    .getByRole('button', { name, exact: true })
-    .last();
-}
-
 /** The point on the grid for a clinic time, such as `2027-01-26 10:00`. */
 export async function pointAt(page: Page, when: string) {
   await page.locator('[aria-busy=false]').waitFor();
+  // The grid shifts a little when the font arrives.
+  await page.evaluate(() => document.fonts.ready);
   const [date, time] = when.split(' ');
   const column = await page
     .locator(`[role=cell][data-date="${date}"]`)
