@@ -4,6 +4,7 @@ import './styles/global.css';
 import { createClient } from '@molaro/client/createClient';
 import { createRoot } from 'react-dom/client';
 import { App } from './App';
+import { reloadAfterDeploy } from './routes/reloadAfterDeploy';
 import { createStore } from './state/store';
 import { followOtherTabs, tokenStore } from './state/tokenStore';
 
@@ -17,6 +18,7 @@ const client = createClient({
   saveState: persistor.flush,
 });
 followOtherTabs(client.session);
+reloadAfterDeploy();
 
 const root = document.getElementById('root');
 if (!root) {

@@ -1,8 +1,7 @@
-import { Box, Divider, Group, Text, Title } from '@mantine/core';
+import { Box, Divider, Group, Text, ThemeIcon, Title } from '@mantine/core';
 import { useAccount } from '@molaro/client/account/signedIn';
 import { Smartphone } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../common/EmptyState';
 import { PanelPage } from '../common/PanelPage';
 import { PersonAvatar } from '../common/PersonAvatar';
 import { DeletionCard } from './DeletionCard';
@@ -37,12 +36,20 @@ export function PatientAccountPage() {
         </Box>
         <SignOutButton />
       </Group>
-      <Divider mt="md" />
-      <EmptyState
-        icon={Smartphone}
-        title={t('account.patientPage.useApp')}
-        hint={t('account.patientPage.useAppHint')}
-      />
+      <Divider my="md" />
+      <Group wrap="nowrap" align="flex-start">
+        <ThemeIcon variant="light" size={48}>
+          <Smartphone />
+        </ThemeIcon>
+        <div>
+          <Text fw={600} c="bright">
+            {t('account.patientPage.useApp')}
+          </Text>
+          <Text size="sm" c="dimmed">
+            {t('account.patientPage.useAppHint')}
+          </Text>
+        </div>
+      </Group>
     </PanelPage>
   );
 }

@@ -15,6 +15,7 @@ import { Fact } from '../common/Fact';
 import { FailureAlert } from '../common/FailureAlert';
 import { FormDialog } from '../common/FormDialog';
 import { StatusChip } from '../common/StatusChip';
+import { useAskBeforeUnload } from '../common/useAskBeforeUnload';
 import { useToasts } from '../common/useToasts';
 import { paths } from '../routes/paths';
 import { AnswerButtons } from './AnswerButtons';
@@ -45,6 +46,7 @@ export function AppointmentDetail({ appointment, onMoved, onClose }: Props) {
     showSuccess(t('calendar.noteSaved')),
   );
   const hasUnsavedNote = note.form.formState.isDirty;
+  useAskBeforeUnload(hasUnsavedNote);
   // The open appointment is part of the address, so this also holds back closing its dialog.
   const leaving = useBlocker(
     ({ nextLocation }) =>

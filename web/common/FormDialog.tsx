@@ -1,6 +1,7 @@
 import { Modal } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { DiscardDialog } from './DiscardDialog';
+import { useAskBeforeUnload } from './useAskBeforeUnload';
 import { useReturnFocus } from './useReturnFocus';
 
 interface Props {
@@ -15,13 +16,14 @@ interface Props {
 /** Open while it is mounted. It asks before typed text is lost. */
 export function FormDialog({
   title,
-  hasChanges,
+  hasChanges = false,
   isCovered,
   onClose,
   children,
 }: Props) {
   const [isAsking, setIsAsking] = useState(false);
   useReturnFocus();
+  useAskBeforeUnload(hasChanges);
   return (
     <>
       <Modal

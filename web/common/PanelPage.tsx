@@ -30,7 +30,7 @@ export function PanelPage({ title, width = 440, children, footer }: Props) {
             {t('common.appName')}
           </Text>
         </Group>
-        <Card radius={16} padding="xl">
+        <Card radius={16} p={{ base: 'md', xs: 'xl' }}>
           {children}
         </Card>
         {footer}

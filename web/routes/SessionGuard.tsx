@@ -18,7 +18,10 @@ function audienceOf(user: User | null): Audience {
   return user ? (user.role ?? 'newcomer') : 'visitor';
 }
 
-/** Shows its routes to one audience and sends everyone else where they belong. */
+/**
+ * Shows its routes to one audience and sends everyone else where they belong. It remembers who
+ * arrived, so each guard needs a `key` of its own.
+ */
 export function SessionGuard({ admits }: { admits: Audience }) {
   const location = useLocation();
   const audience = audienceOf(useUser());

@@ -15,4 +15,5 @@ export const paths = {
   statistics: '/statistics',
   notifications: '/notifications',
   settings: '/settings',
+  settingsSection: (section: string) => `/settings/${section}`,
 };

@@ -1,60 +1,39 @@
-import { createBrowserRouter, type RouteObject } from 'react-router';
+import {
+  createBrowserRouter,
+  type PatchRoutesOnNavigationFunction,
+  type RouteObject,
+} from 'react-router';
+import { PrivacyPage } from '../account/PrivacyPage';
+import { SignInPage } from '../account/SignInPage';
 import { PageLoader } from '../common/PageLoader';
 import { CrashPage } from '../shell/CrashPage';
-import { NotFoundPage } from '../shell/NotFoundPage';
 import { RootLayout } from '../shell/RootLayout';
-import * as pages from './pages';
+import { tokenStore } from '../state/tokenStore';
 import { paths } from './paths';
-import { Redirect } from './Redirect';
 import { SessionGuard } from './SessionGuard';
 
-const dentistRoutes: RouteObject[] = [
-  { path: paths.calendar, lazy: pages.calendar },
-  {
-    path: paths.conversation(':conversationId?'),
-    lazy: pages.messages,
-  },
-  { path: paths.patients, lazy: pages.patients },
-  { path: paths.patient(':patientId'), lazy: pages.patient },
-  { path: paths.statistics, lazy: pages.statistics },
-  { path: paths.notifications, lazy: pages.notifications },
-  { path: `${paths.settings}/:section?`, lazy: pages.settings },
-  { path: '*', Component: NotFoundPage },
-];
-
-const innerRoutes: RouteObject[] = [
-  { path: paths.privacy, lazy: pages.privacy },
-  {
-    element: <SessionGuard key="newcomer" admits="newcomer" />,
-    children: [{ path: paths.setup, lazy: pages.setup }],
-  },
-  {
-    element: <SessionGuard key="patient" admits="patient" />,
-    children: [{ path: paths.patientAccount, lazy: pages.patientAccount }],
-  },
-  {
-    element: <SessionGuard key="dentist" admits="dentist" />,
-    children: [
-      {
-        lazy: pages.shell,
-        // A page that crashes or fails to load leaves the sidebar working.
-        children: [{ ErrorBoundary: CrashPage, children: dentistRoutes }],
-      },
-    ],
-  },
-];
+const SIGNED_IN = 'signedIn';
 
 const routes: RouteObject[] = [
-  {
-    element: <SessionGuard key="home" admits="dentist" />,
-    children: [{ index: true, element: <Redirect to={paths.calendar} /> }],
-  },
+  { path: paths.privacy, Component: PrivacyPage },
   {
     element: <SessionGuard key="visitor" admits="visitor" />,
-    children: [{ path: paths.signIn, lazy: pages.signIn }],
+    children: [{ path: paths.signIn, Component: SignInPage }],
   },
-  { lazy: pages.innerParts, children: innerRoutes },
+  { id: SIGNED_IN, children: [] },
+  // Until the signed-in routes arrive, every other address leads to sign-in.
+  { path: '*', element: <SessionGuard key="elsewhere" admits="dentist" /> },
 ];
+
+/** A visitor downloads only the pages above, whichever address they open. */
+const addSignedInRoutes: PatchRoutesOnNavigationFunction = async ({
+  patch,
+}) => {
+  if (await tokenStore.read()) {
+    const { signedInRoutes } = await import('./signedInRoutes');
+    patch(SIGNED_IN, signedInRoutes);
+  }
+};
 
 export const router = createBrowserRouter(
   [
@@ -65,5 +44,8 @@ export const router = createBrowserRouter(
       children: routes,
     },
   ],
-  { basename: import.meta.env.BASE_URL },
+  {
+    basename: import.meta.env.BASE_URL,
+    patchRoutesOnNavigation: addSignedInRoutes,
+  },
 );

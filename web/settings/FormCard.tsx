@@ -1,11 +1,12 @@
 import type { Submission } from '@molaro/client/account/useSubmission';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBeforeUnload, useBlocker } from 'react-router';
+import { useBlocker } from 'react-router';
 import { DiscardDialog } from '../common/DiscardDialog';
 import { Form } from '../common/Form';
 import { SectionCard } from '../common/SectionCard';
 import { SubmitButton } from '../common/SubmitButton';
+import { useAskBeforeUnload } from '../common/useAskBeforeUnload';
 
 interface Props {
   title: string;
@@ -17,12 +18,7 @@ interface Props {
 export function FormCard({ title, submission, children }: Props) {
   const { t } = useTranslation();
   const blocker = useBlocker(submission.hasChanges);
-
-  useBeforeUnload(event => {
-    if (submission.hasChanges) {
-      event.preventDefault();
-    }
-  });
+  useAskBeforeUnload(submission.hasChanges);
 
   return (
     <SectionCard title={title}>

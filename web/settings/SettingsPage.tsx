@@ -98,7 +98,7 @@ export function SettingsPage() {
           {sections.map(({ path, title, Icon }) => (
             <Link
               key={path}
-              to={`${paths.settings}/${path}`}
+              to={paths.settingsSection(path)}
               aria-current={path === section ? 'page' : undefined}
               className={`${classes.link} mantine-focus-auto`}
             >

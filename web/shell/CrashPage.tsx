@@ -1,18 +1,21 @@
 import { Button } from '@mantine/core';
-import { TriangleAlert } from 'lucide-react';
+import { useIsOffline } from '@molaro/client/state/clientState';
+import { TriangleAlert, WifiOff } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../common/EmptyState';
 
 export function CrashPage() {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   return (
     <EmptyState
       role="alert"
-      icon={TriangleAlert}
+      icon={isOffline ? WifiOff : TriangleAlert}
       title={t('common.crashTitle')}
       hint={t('web.crash.hint')}
     >
-      <Button onClick={() => window.location.reload()}>
+      {/* Offline, a reload would throw away all that is still readable. */}
+      <Button disabled={isOffline} onClick={() => window.location.reload()}>
         {t('web.crash.reload')}
       </Button>
     </EmptyState>

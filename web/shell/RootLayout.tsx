@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Outlet } from 'react-router';
 import { PageLoader } from '../common/PageLoader';
 import { useCloseButtonTheme } from '../styles/useCloseButtonTheme';
-import { LazyToasts } from './LazyToasts';
 import { OfflineBanner } from './OfflineBanner';
+import { Toasts } from './Toasts';
 
 /** What surrounds every page, signed in or not. */
 export function RootLayout() {
@@ -23,7 +23,7 @@ export function RootLayout() {
     <MantineThemeProvider theme={closeButtonTheme}>
       <OfflineBanner />
       {isSessionKnown ? <Outlet /> : <PageLoader />}
-      <LazyToasts />
+      <Toasts />
     </MantineThemeProvider>
   );
 }

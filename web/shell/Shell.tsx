@@ -1,5 +1,7 @@
+import { useClientSelector } from '@molaro/client/state/clientState';
 import { useTranslation } from 'react-i18next';
 import { Outlet } from 'react-router';
+import { useAskBeforeUnload } from '../common/useAskBeforeUnload';
 import { LiveAlerts } from '../notifications/LiveAlerts';
 import classes from './Shell.module.css';
 import { Sidebar } from './Sidebar';
@@ -7,6 +9,10 @@ import { Sidebar } from './Sidebar';
 /** The frame around a dentist's pages. */
 export function Shell() {
   const { t } = useTranslation();
+  const unsent = useClientSelector(state => state.outbox.entries.length);
+  // Unsent messages are saved with their tab alone.
+  useAskBeforeUnload(unsent > 0);
+
   return (
     <div className={classes.shell}>
       <a href="#content" className={classes.skipLink}>

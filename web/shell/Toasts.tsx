@@ -1,4 +1,5 @@
 import { Notifications } from '@mantine/notifications';
+import classes from './Toasts.module.css';
 
 export function Toasts() {
   return (
@@ -7,6 +8,7 @@ export function Toasts() {
       containerWidth={360}
       autoClose={6000}
       limit={3}
+      className={classes.toasts}
     />
   );
 }

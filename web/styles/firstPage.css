@@ -1,6 +1,6 @@
 /*
- * Mantine's styles for the sign-in page alone, in its own order. Its whole sheet weighs 40 kB
- * gzipped, so only the other pages load that, through innerPages.css.
+ * Mantine's styles for a visitor's pages alone, in its own order. Its whole sheet weighs 40 kB
+ * gzipped, so only the signed-in pages load that.
  */
 @import '@mantine/core/styles/baseline.layer.css';
 @import '@mantine/core/styles/default-css-variables.layer.css';
@@ -24,3 +24,4 @@
 @import '@mantine/core/styles/SegmentedControl.layer.css';
 @import '@mantine/core/styles/Stack.layer.css';
 @import '@mantine/core/styles/Title.layer.css';
+@import '@mantine/notifications/styles.layer.css';

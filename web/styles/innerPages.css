@@ -1,2 +1,0 @@
-@import '@mantine/core/styles.layer.css';
-@import '@mantine/notifications/styles.layer.css';
