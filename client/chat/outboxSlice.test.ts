@@ -1,6 +1,11 @@
 import { expect, test } from 'vitest';
-import { sessionExpired, signedIn, signedOut } from '../state/sessionSlice';
-import { draftChanged, messageQueued, outboxSlice } from './outboxSlice';
+import { sessionExpired, signedOut } from '../state/sessionSlice';
+import {
+  draftChanged,
+  messageQueued,
+  outboxSlice,
+  userChanged,
+} from './outboxSlice';
 
 const andrei = { senderId: 'andrei', conversationId: 'thread' };
 const writing = [
@@ -14,7 +19,7 @@ function outboxAfter(...actions) {
 
 test('what a user wrote is kept for their return after a sign-in expires', () => {
   expect(
-    outboxAfter(...writing, sessionExpired(), signedIn({ id: 'andrei' })),
+    outboxAfter(...writing, sessionExpired(), userChanged('andrei')),
   ).toMatchObject({
     entries: [{ body: 'Hello' }],
     drafts: [{ text: 'And also' }],
@@ -23,7 +28,7 @@ test('what a user wrote is kept for their return after a sign-in expires', () =>
 
 test('what a user wrote is dropped when someone else signs in', () => {
   expect(
-    outboxAfter(...writing, sessionExpired(), signedIn({ id: 'sorina' })),
+    outboxAfter(...writing, sessionExpired(), userChanged('sorina')),
   ).toEqual({ entries: [], drafts: [] });
 });
 

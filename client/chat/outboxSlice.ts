@@ -1,6 +1,6 @@
 import type { OutgoingMessage } from '@molaro/core/api/chat';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { signedIn, signedOut } from '../state/sessionSlice';
+import { signedOut } from '../state/sessionSlice';
 
 /** Who writes, and where. After an expired sign-in, the next user may be someone else. */
 export interface Writer {
@@ -68,14 +68,14 @@ export const outboxSlice = createSlice({
     messageRemoved(state, { payload: id }: PayloadAction<string>) {
       state.entries = state.entries.filter(entry => entry.id !== id);
     },
+    userChanged(state, { payload: userId }: PayloadAction<string>) {
+      const isTheirs = ({ senderId }: Writer) => senderId === userId;
+      state.entries = state.entries.filter(isTheirs);
+      state.drafts = state.drafts.filter(isTheirs);
+    },
   },
   extraReducers: builder => {
     builder.addCase(signedOut, () => initialState);
-    builder.addCase(signedIn, (state, { payload: user }) => {
-      const isTheirs = ({ senderId }: Writer) => senderId === user.id;
-      state.entries = state.entries.filter(isTheirs);
-      state.drafts = state.drafts.filter(isTheirs);
-    });
   },
 });
 
@@ -85,4 +85,5 @@ export const {
   messageRefused,
   messageRetried,
   messageRemoved,
+  userChanged,
 } = outboxSlice.actions;

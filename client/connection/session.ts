@@ -1,6 +1,7 @@
 import type { SignedIn } from '@molaro/core/api/accounts';
 import type { QueryClient } from '@tanstack/react-query';
-import type { ClientStore } from '../state/clientState';
+import { userChanged } from '../chat/outboxSlice';
+import { watch, type ClientStore } from '../state/clientState';
 import {
   sessionExpired,
   sessionRestored,
@@ -33,6 +34,17 @@ export function createSession({
   socket,
 }: SessionParts) {
   let token: string | null = null;
+
+  // Not only `begin` brings a new user: on the web, another tab may have replaced the token.
+  watch(
+    store,
+    state => state.session.user?.id,
+    userId => {
+      if (userId) {
+        store.dispatch(userChanged(userId));
+      }
+    },
+  );
 
   function forget(ending: typeof signedOut | typeof sessionExpired) {
     token = null;
