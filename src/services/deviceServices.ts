@@ -105,6 +105,8 @@ export interface MapViewProps {
   mini?: boolean;
   /** Shown instead, in the same frame, when there is no Mapbox token or the map fails to load. */
   placeholder: ReactNode;
+  /** Goes beneath the map, and is left out with it. */
+  footer?: ReactNode;
   /** Must give the frame a size: a height or `flex`. */
   style?: StyleProp<ViewStyle>;
 }

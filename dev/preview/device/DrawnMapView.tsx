@@ -28,31 +28,34 @@ export function DrawnMapView(props: MapViewProps) {
 
   return (
     <View style={[styles.frame, props.style]}>
-      <div style={{ position: 'absolute', inset: 0, background: streets }} />
-      <div
-        style={{ position: 'absolute', inset: draggablePin ? 0 : 48 }}
-        onClick={movePin}
-      >
-        {userPosition && (
-          <Placed at={userPosition} bounds={bounds}>
-            <UserMarker />
-          </Placed>
-        )}
-        {pins.map(pin => (
-          <Placed key={pin.id} at={pin} bounds={bounds}>
-            <PinMarker
-              label={pin.label}
-              selected={pin.id === props.selectedPinId}
-              onPress={onPinPress && (() => onPinPress(pin.id))}
-            />
-          </Placed>
-        ))}
-        {draggablePin && (
-          <Placed at={draggablePin} bounds={bounds}>
-            <PinMarker label={draggablePin.label} selected />
-          </Placed>
-        )}
-      </div>
+      <View style={styles.map}>
+        <div style={{ position: 'absolute', inset: 0, background: streets }} />
+        <div
+          style={{ position: 'absolute', inset: draggablePin ? 0 : 48 }}
+          onClick={movePin}
+        >
+          {userPosition && (
+            <Placed at={userPosition} bounds={bounds}>
+              <UserMarker />
+            </Placed>
+          )}
+          {pins.map(pin => (
+            <Placed key={pin.id} at={pin} bounds={bounds}>
+              <PinMarker
+                label={pin.label}
+                selected={pin.id === props.selectedPinId}
+                onPress={onPinPress && (() => onPinPress(pin.id))}
+              />
+            </Placed>
+          ))}
+          {draggablePin && (
+            <Placed at={draggablePin} bounds={bounds}>
+              <PinMarker label={draggablePin.label} selected />
+            </Placed>
+          )}
+        </div>
+      </View>
+      {props.footer}
     </View>
   );
 }
@@ -86,4 +89,7 @@ const streets = `
   ${palette.blockedHatch}
 `;
 
-const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+  frame: { overflow: 'hidden' },
+});

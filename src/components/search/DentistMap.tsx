@@ -43,21 +43,26 @@ export function DentistMap({ query, userPosition, notice, onShowList }: Props) {
             />
           </ScrollView>
         }
+        footer={
+          !selected &&
+          query.hasNextPage && (
+            <View style={styles.panel}>
+              <Button
+                variant="outlined"
+                compact
+                label={t('common.showMore')}
+                busy={query.isFetchingNextPage}
+                onPress={query.fetchNextPage}
+              />
+            </View>
+          )
+        }
         style={styles.fill}
       />
       {/* Beneath the map, not over it, where it would hide pins and Mapbox's attribution. */}
-      {(selected || notice || query.hasNextPage) && (
+      {(selected || notice) && (
         <View style={styles.panel}>
           {selected ? <DentistCard dentist={selected} /> : notice}
-          {!selected && query.hasNextPage && (
-            <Button
-              variant="outlined"
-              compact
-              label={t('common.showMore')}
-              busy={query.isFetchingNextPage}
-              onPress={query.fetchNextPage}
-            />
-          )}
         </View>
       )}
     </View>
@@ -66,5 +71,5 @@ export function DentistMap({ query, userPosition, notice, onShowList }: Props) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  panel: { gap: spacing.small, padding: spacing.medium },
+  panel: { padding: spacing.medium },
 });

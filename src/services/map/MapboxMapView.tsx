@@ -92,6 +92,7 @@ export function MapboxMapView(props: MapViewProps) {
           </PointAnnotation>
         )}
       </MapView>
+      {props.footer}
     </View>
   );
 }
