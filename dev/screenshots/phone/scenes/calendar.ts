@@ -77,6 +77,17 @@ export const scenes: Scene[] = [
   ]),
   { name: 'appointment', as, show: openRequest },
   pressing('note', openRequest, t => [new RegExp(t('patients.privateNote'))]),
+  {
+    name: 'discard-note',
+    as,
+    async show(stage) {
+      const { press, type, t } = stage;
+      await openRequest(stage);
+      await press(new RegExp(t('patients.privateNote')));
+      await type(t('patients.privateNote'), 'Prefers mornings');
+      await press(t('common.close'));
+    },
+  },
   pressing('change-time', openRequest, t => [t('calendar.changeTime')]),
   pressing('new-appointment', openBusyDay, t => [t('calendar.newAppointment')]),
   {
