@@ -22,6 +22,7 @@ export function FakeMapView(props: MapViewProps) {
         />
       ))}
       {props.draggablePin && <FakeDraggablePin {...props.draggablePin} />}
+      {props.footer}
     </View>
   );
 }
