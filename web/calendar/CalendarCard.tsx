@@ -1,5 +1,4 @@
 import { Box, Card, LoadingOverlay } from '@mantine/core';
-import { notifications } from '@mantine/notifications';
 import { entriesOf, type Entry } from '@molaro/client/calendar/entries';
 import { weekOf } from '@molaro/client/calendar/grid';
 import { useMove } from '@molaro/client/calendar/useMove';
@@ -7,7 +6,6 @@ import { useSchedule } from '@molaro/client/calendar/useSchedule';
 import { visitTimeOf, type TimeDraft } from '@molaro/client/calendar/visitTime';
 import { useCalendar } from '@molaro/client/queries/calendar';
 import type { Block } from '@molaro/core/api/calendar';
-import { Undo2 } from 'lucide-react';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorState } from '../common/ErrorState';
@@ -34,11 +32,7 @@ export function CalendarCard({ address, onEmptyTime }: Props) {
   const mover = useMove({
     onMoved: () => toasts.showSuccess(t('calendar.move.done')),
     onRefused: reason =>
-      notifications.show({
-        message: t('calendar.move.refused', { reason }),
-        color: 'red',
-        icon: <Undo2 size={18} />,
-      }),
+      toasts.showProblem(t('calendar.move.refused', { reason })),
   });
   const entries = useMemo(
     () => entriesOf(calendar.data, { showsCalledOff, move: mover.move }),

@@ -1,6 +1,7 @@
-/* In a narrow window, toasts keep clear of the tab bar. */
+/* The foot of a narrow window belongs to the tab bar and the composer. */
 @media (width < 40em) {
   .toasts[data-position='bottom-left'] {
-    bottom: 4.75rem;
+    top: var(--mantine-spacing-xs);
+    bottom: auto;
   }
 }
