@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import en from './en';
-import ro from './ro';
+import en from './en.json';
+import ro from './ro.json';
 
 const PLURAL_FORM = /_(one|few|other)$/;
 

@@ -1,7 +1,7 @@
 import type { Language } from '@molaro/core/vocabulary';
 import { createInstance, type i18n } from 'i18next';
-import en from './en';
-import ro from './ro';
+import en from './en.json';
+import ro from './ro.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
