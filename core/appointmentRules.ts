@@ -5,16 +5,16 @@ import type { AppointmentStatus, Role } from './vocabulary';
 
 // The server enforces these rules, and both clients ask them which buttons to show.
 
-export const PATIENT_NOTICE = 2 * HOUR;
+const PATIENT_NOTICE = 2 * HOUR;
 export const AUTO_COMPLETE_AFTER = DAY;
 const BACKDATING_LIMIT = DAY;
 
-export interface AppointmentState extends Timed {
+interface AppointmentState extends Timed {
   status: AppointmentStatus;
 }
 
 /** Why something may not be done, or undefined when it may. */
-export type Objection = ErrorCode | undefined;
+type Objection = ErrorCode | undefined;
 
 type Timing = (visit: Interval, now: number) => Objection;
 

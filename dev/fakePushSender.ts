@@ -2,7 +2,7 @@ import type { Push } from '@molaro/core/api/socketEvents';
 import type { ServerParts } from '@molaro/server/buildServer';
 import { createSocketPushSender } from '@molaro/server/senders/socketPushSender';
 
-export type RecordedPush = Push & { token: string };
+type RecordedPush = Push & { token: string };
 
 /** Records each push, and passes it on if the app is running. It succeeds either way. */
 export function createFakePushes() {

@@ -20,8 +20,6 @@ export interface ServerParts extends Pick<
   createPushSender(sockets: Sockets, database: Database): PushSender;
 }
 
-export type MolaroServer = Awaited<ReturnType<typeof buildServer>>;
-
 export async function buildServer({
   databaseUrl,
   createPushSender,

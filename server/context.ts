@@ -16,7 +16,7 @@ export interface Context {
   settings: ServerSettings;
 }
 
-export interface ServerSettings {
+interface ServerSettings {
   authSecret: string;
   publicUrl: string;
   supportEmail: string;

@@ -18,7 +18,7 @@ import { phoneField } from './phoneField';
 import { bothCoordinatesOrNeither } from './places';
 import { workingHoursField, workingRangeSchema } from './workingHours';
 
-export const dentistProfileSchema = z.object({
+const dentistProfileSchema = z.object({
   displayName: z.string(),
   clinicName: z.string(),
   address: z.string(),

@@ -40,7 +40,7 @@ export const blockBody = z
 export type BlockBody = z.output<typeof blockBody>;
 
 /** A time that is held while a waiting patient considers it. */
-export const heldTimeSchema = z.object({
+const heldTimeSchema = z.object({
   id: z.string(),
   startAt: z.string(),
   endAt: z.string(),

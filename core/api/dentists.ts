@@ -14,7 +14,7 @@ import { bothCoordinatesOrNeither } from './places';
 import { visitTypeSchema } from './visitTypes';
 import { workingRangeSchema } from './workingHours';
 
-export const slotSchema = z.object({ startAt: z.string(), endAt: z.string() });
+const slotSchema = z.object({ startAt: z.string(), endAt: z.string() });
 export type Slot = z.output<typeof slotSchema>;
 
 export const dentistSchema = z.object({

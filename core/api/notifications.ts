@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const notificationKinds = [
+const notificationKinds = [
   'request',
   'status',
   'reminder',

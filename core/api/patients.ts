@@ -4,7 +4,7 @@ import { text } from './fields';
 import { pageQuery } from './pages';
 import { statusCountsSchema } from './statistics';
 
-export const patientKinds = ['registered', 'family', 'walk_in'] as const;
+const patientKinds = ['registered', 'family', 'walk_in'] as const;
 export type PatientKind = (typeof patientKinds)[number];
 
 /** The person in the chair, as one dentist knows them. */

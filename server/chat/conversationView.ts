@@ -23,7 +23,7 @@ const lastMessage = sql<StoredMessage | null>`(
 )`.as('lastMessage');
 
 /** Only ever the viewer's own, with both parties' names. A deleted party's name is empty. */
-export function selectThreads(database: Database, viewer: Party) {
+function selectThreads(database: Database, viewer: Party) {
   return database
     .selectFrom('conversations')
     .innerJoin(
