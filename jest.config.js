@@ -49,6 +49,6 @@ function projectFor(platform) {
 module.exports = {
   projects: ['ios', 'android'].map(projectFor),
   testTimeout: 90_000,
-  // Each worker has its own server: more would use up database connections, and fewer would idle.
-  maxWorkers: 3,
+  // One for each platform's screens. More would only compile the same modules again.
+  maxWorkers: 2,
 };

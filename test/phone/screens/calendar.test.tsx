@@ -309,6 +309,16 @@ describe('booking and blocking', () => {
 });
 
 describe('reading', () => {
+  test('the week’s name leads to any date', async () => {
+    await walkInVisit(dentist, '2027-03-10 10:00');
+    await startApp({ as: dentist });
+
+    await press('25 – 31 January');
+    await pickDateTime(at('2027-03-10 12:00'));
+
+    await see('Vlad Oprea');
+  });
+
   test('cancelled visits are hidden until asked for', async () => {
     await setStatus(
       dentist,

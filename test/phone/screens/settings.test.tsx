@@ -64,6 +64,18 @@ test('a family member is added and removed', async () => {
   await see('No family members yet');
 });
 
+test('a sheet closed by mistake keeps what was typed', async () => {
+  await openSettings(await signUpPatient(world));
+  await press('Family');
+  await press('Add a family member');
+  await type('Full name', 'Ilinca');
+
+  await press('Close');
+  await press('Keep editing');
+
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Ilinca');
+});
+
 test('signing out offline warns of a waiting message, then works', async () => {
   const patient = await signUpPatient(world);
   await signUpDentist(world);

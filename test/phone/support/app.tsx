@@ -8,7 +8,7 @@ import { startRemoteWorld, type RemoteWorld } from '../../support/remoteWorld';
 import { createFakeDevice } from './fakeDevice';
 import { eventually, gone, see } from './user';
 
-// Importing this file gives a test file its own real server, emptied after every test.
+// Importing this file gives the tests a real server, emptied after every test.
 
 jest.mock(
   'react-native-safe-area-context',
@@ -24,7 +24,7 @@ const appStateListeners = new Set();
 
 beforeAll(async () => {
   // React records a stack for every element, and Jest asks for a hundred frames of each.
-  Error.stackTraceLimit = 5;
+  Error.stackTraceLimit = 3;
   Dimensions.set({ window: PHONE, screen: PHONE });
   world = await startRemoteWorld();
 });
