@@ -25,6 +25,22 @@ test.describe('with an empty cache', () => {
     const bytes = files.reduce((sum, file) => sum + gzipSync(file).length, 0);
     expect(bytes).toBeLessThanOrEqual(300_000);
   });
+
+  test('a visitor who opens the calendar downloads only the first page', async ({
+    page,
+  }) => {
+    const scripts = [];
+    page.on('request', request => {
+      if (request.resourceType() === 'script') {
+        scripts.push(request.url());
+      }
+    });
+
+    await page.goto('calendar');
+
+    await expect(page.getByRole('textbox', { name: 'Email' })).toBeVisible();
+    expect(scripts).toHaveLength(1);
+  });
 });
 
 test('the first page’s short style sheet covers every Mantine part on it', async ({

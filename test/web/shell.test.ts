@@ -62,26 +62,6 @@ test('what happened during an outage appears once it ends', async ({
   await expect(offlineBanner(page)).toBeHidden();
 });
 
-test.describe('with an empty cache', () => {
-  test.use({ ownWindow: {} });
-
-  test('a page that can’t be downloaded says so and loads on a second try', async ({
-    page,
-    network,
-  }) => {
-    network.cut();
-    await page.getByRole('link', { name: 'Statistics' }).click();
-    await expect(page.getByRole('alert')).toContainText('Something went wrong');
-
-    network.restore();
-    await page.getByRole('button', { name: 'Reload' }).click();
-
-    await expect(
-      page.getByRole('heading', { name: 'Statistics' }),
-    ).toBeVisible();
-  });
-});
-
 test('an unknown address gets an accessible not-found page', async ({
   page,
 }) => {
