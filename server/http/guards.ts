@@ -6,7 +6,8 @@ import type { Context } from '../context';
 import { Refusal } from '../Refusal';
 import type { Api } from './api';
 
-const REQUESTS_A_MINUTE_PER_ACCOUNT = 6000;
+// A whole practice shares one account.
+const REQUESTS_A_MINUTE_PER_ACCOUNT_AND_ROUTE = 12_000;
 // Thousands of phones can share one carrier address.
 const PUBLIC_REQUESTS_A_MINUTE_PER_ADDRESS = 60_000;
 
@@ -34,11 +35,13 @@ export async function guardRoutes(api: Api, context: Context): Promise<void> {
   await api.register(rateLimit, {
     timeWindow: MINUTE,
     keyGenerator: request =>
-      isPublic(request) ? request.ip : request.caller.id,
+      isPublic(request)
+        ? request.ip
+        : `${request.caller.id} ${request.routeOptions.url}`,
     max: request =>
       isPublic(request)
         ? PUBLIC_REQUESTS_A_MINUTE_PER_ADDRESS
-        : REQUESTS_A_MINUTE_PER_ACCOUNT,
+        : REQUESTS_A_MINUTE_PER_ACCOUNT_AND_ROUTE,
     errorResponseBuilder: () => new Refusal('too_often'),
   });
 }

@@ -15,26 +15,19 @@ const RETRY_DELAYS = [MINUTE / 2, 5 * MINUTE, 30 * MINUTE];
 
 export const deliveryPayload = z.object({
   logId: z.string(),
+  channel: z.string(),
+  appointmentId: z.string().nullable(),
   attempt: z.number(),
 });
 
 /** One attempt at one log row. Running it again after its outcome was recorded does nothing. */
 export async function deliver(
   context: Context,
-  { logId, attempt }: z.output<typeof deliveryPayload>,
+  { logId, channel, appointmentId, attempt }: z.output<typeof deliveryPayload>,
 ): Promise<void> {
-  const target = await context.database
-    .selectFrom('notificationLogs')
-    .select(['appointmentId', 'channel', 'sequence'])
-    .where('id', '=', logId)
-    .executeTakeFirst();
-  if (!target) {
-    return;
-  }
-
   // An appointment's notices leave one at a time, oldest first, whichever job happens to run
   // first. So "confirmed" never arrives after "cancelled".
-  const { appointmentId, channel, sequence } = target;
+  const sequence = sql`(select sequence from notification_logs where id = ${logId})`;
   await whileLocked(
     context.database,
     `${channel} ${appointmentId ?? logId}`,
@@ -99,10 +92,10 @@ async function retryOrGiveUp(
   }
   // One statement, so that a crash can't count the attempt and lose its retry.
   await sql`
-    with counted as (update notification_logs set attempts = ${attempts} where id = ${log.id} returning id, attempts)
+    with counted as (update notification_logs set attempts = ${attempts} where id = ${log.id} returning *)
     select graphile_worker.add_job(
       'deliver',
-      json_build_object('logId', id, 'attempt', attempts + 1),
+      json_build_object('logId', id, 'channel', channel, 'appointmentId', appointment_id, 'attempt', attempts + 1),
       run_at => now() + ${delay} * interval '1 millisecond'
     ) from counted
   `.execute(database);

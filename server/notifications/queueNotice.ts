@@ -61,12 +61,12 @@ export async function queueNotice(
       insert into notification_logs (channel, status, device_token_id, phone, entry_id, ${subjectColumns})
       select channel, 'queued', device_token_id, phone, (select id from entry), ${subjectColumns}
       from notice, channels
-      returning id, channel
+      returning id, channel, appointment_id
     )
     select (select id from entry) as entry_id, (
       select count(graphile_worker.add_job(
         'deliver',
-        json_build_object('logId', id, 'attempt', 1),
+        json_build_object('logId', id, 'channel', channel, 'appointmentId', appointment_id, 'attempt', 1),
         run_at => now() + case when channel = 'email' then interval '10 minutes' else interval '0' end
       )) from deliveries
     )
