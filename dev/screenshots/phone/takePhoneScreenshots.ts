@@ -1,4 +1,3 @@
-import { languages } from '@molaro/core/vocabulary';
 import { mkdtemp, rm } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
@@ -15,15 +14,15 @@ export async function takePhoneScreenshots({
   folder,
   filter,
 }: ScreenshotOptions): Promise<void> {
-  const scenes = await findScenes<Scene>('phone', filter);
-  if (scenes.length === 0) {
+  const runs = await findScenes<Scene>('phone', filter);
+  if (runs.length === 0) {
     return;
   }
   const outDir = await mkdtemp(path.join(tmpdir(), 'molaro-preview-'));
   const project = { root: 'dev/preview', build: { outDir } };
   await build({ ...project, logLevel: 'error' });
 
-  for (const language of languages) {
+  for (const { scenes, language } of runs) {
     const server = await startDemoServer();
     const site = await preview({
       ...project,

@@ -1,5 +1,5 @@
 import { createTranslator } from '@molaro/client/strings/translator';
-import { languages, type Language } from '@molaro/core/vocabulary';
+import type { Language } from '@molaro/core/vocabulary';
 import type { Browser } from '@playwright/test';
 import path from 'node:path';
 import { startNetworkLink } from '../../../test/support/networkLink';
@@ -23,12 +23,12 @@ export async function takeWebScreenshots({
   folder,
   filter,
 }: ScreenshotOptions): Promise<void> {
-  const scenes = await findScenes<WebScene>('web', filter);
-  if (scenes.length === 0) {
+  const runs = await findScenes<WebScene>('web', filter);
+  if (runs.length === 0) {
     return;
   }
   const { webRoot, remove } = await buildWebClient();
-  for (const language of languages) {
+  for (const { scenes, language } of runs) {
     const server = await startDemoServer({ webRoot });
     try {
       for (const scene of scenes) {
