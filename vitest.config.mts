@@ -6,6 +6,8 @@ export default defineConfig({
     globalSetup: 'test/support/requireDatabase.ts',
     // Files share no module state, and loading the server once per worker halves the run.
     isolate: false,
+    // Each worker runs its own servers, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 2,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
