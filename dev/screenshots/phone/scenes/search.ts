@@ -1,8 +1,14 @@
 import { logins } from '../../../demo/logins';
 import type { Scene, Stage } from '../scene';
 
-export async function openDemoDentist({ type, press, t }: Stage) {
+export async function openDemoDentist({ page, type, press, t }: Stage) {
   await type(t('booking.searchPlaceholder'), 'muresan');
+  // A press while the list is still narrowing can miss its card.
+  await page
+    .getByText(/^Dr\. /)
+    .first()
+    .filter({ hasText: 'Ioana' })
+    .waitFor();
   await press(/Dr\. Ioana Mureșan/);
 }
 
