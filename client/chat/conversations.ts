@@ -7,7 +7,7 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 import { useClient } from '../clientContext';
-import { refresh } from '../queries/queryClient';
+import { refresh } from '../queries/refresh';
 import { usePagedQuery } from '../queries/usePagedQuery';
 import { useUser } from '../state/clientState';
 

@@ -1,7 +1,7 @@
 import type { Message } from '@molaro/core/api/chat';
 import type { ReadMark } from '@molaro/core/api/socketEvents';
 import type { Client } from '../createClient';
-import { refresh } from '../queries/queryClient';
+import { refresh } from '../queries/refresh';
 import { addMessage, addReadMark } from './messageCache';
 
 /** Keeps threads and their counts in step with the server. Returns how to stop. */

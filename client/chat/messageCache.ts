@@ -6,7 +6,7 @@ import {
   type InfiniteData,
   type QueryClient,
 } from '@tanstack/react-query';
-import { refresh } from '../queries/queryClient';
+import { refresh } from '../queries/refresh';
 
 /** Newest first, within a page and across them. */
 type Pages = Page<Message>[];

@@ -1,4 +1,5 @@
 import type { Client } from '../createClient';
+import { refresh } from '../queries/refresh';
 import { selectIsOffline } from '../state/connectionSlice';
 import { watch } from '../state/clientState';
 import { createBackoff } from './backoff';
@@ -27,7 +28,7 @@ export function stayConnected(client: Client): () => void {
       backoff.reset();
       backoff.retryLater(recover);
     } else {
-      queryClient.invalidateQueries();
+      refresh(queryClient, []);
     }
   });
 

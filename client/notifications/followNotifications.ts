@@ -1,5 +1,5 @@
 import type { Client } from '../createClient';
-import { refresh } from '../queries/queryClient';
+import { refresh } from '../queries/refresh';
 
 export async function refreshNotifications({
   queryClient,

@@ -2,7 +2,7 @@ import type { FamilyMemberBody } from '@molaro/core/api/family';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useClient } from '../clientContext';
 import { useUser } from '../state/clientState';
-import { refresh } from './queryClient';
+import { refresh } from './refresh';
 
 const queryKey = ['family'];
 

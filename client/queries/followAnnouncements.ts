@@ -1,5 +1,5 @@
 import type { Client } from '../createClient';
-import { refresh } from './queryClient';
+import { refresh } from './refresh';
 import { refreshSchedules } from './refreshSchedules';
 
 /** Keeps appointments and the account in step with the server. Returns how to stop. */

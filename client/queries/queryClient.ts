@@ -1,4 +1,4 @@
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { QueryClient } from '@tanstack/react-query';
 import { failedWith } from '../connection/ApiError';
 
 export function createQueryClient(): QueryClient {
@@ -17,13 +17,4 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-}
-
-/** Refetches. A first fetch that is under way may predate the change, so it starts again too. */
-export async function refresh(
-  queryClient: QueryClient,
-  queryKey: QueryKey,
-): Promise<void> {
-  await queryClient.cancelQueries({ queryKey, type: 'active' });
-  await queryClient.invalidateQueries({ queryKey });
 }

@@ -1,5 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { refresh } from './queryClient';
+import { refresh } from './refresh';
 
 const SCHEDULE_QUERIES = [
   'appointments',

@@ -1,7 +1,7 @@
 import type { VisitTypeBody } from '@molaro/core/api/visitTypes';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useClient } from '../clientContext';
-import { refresh } from './queryClient';
+import { refresh } from './refresh';
 
 const queryKey = ['visitTypes'];
 

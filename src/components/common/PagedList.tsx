@@ -79,7 +79,8 @@ export function PagedList<Item extends { id: string }>({
 
 function NextPage<Item>({ query }: { query: PagedQuery<Item> }) {
   const { t } = useTranslation();
-  return query.isFetchingNextPage ? (
+  // During a refetch too, which asking for the next page would cancel.
+  return query.isFetching ? (
     <ActivityIndicator
       aria-label={t('common.loading')}
       color={palette.action}

@@ -51,7 +51,7 @@ export function DentistMap({ query, userPosition, notice, onShowList }: Props) {
                 variant="outlined"
                 compact
                 label={t('common.showMore')}
-                busy={query.isFetchingNextPage}
+                busy={query.isFetching}
                 onPress={query.fetchNextPage}
               />
             </View>
