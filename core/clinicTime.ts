@@ -1,6 +1,10 @@
-import moment from 'moment-timezone';
+import moment from 'moment-timezone/moment-timezone.js';
 import type { Interval } from './intervals';
 import { DAY, MINUTE, millisecondsOf, toIsoString, type Instant } from './time';
+import timezoneRules from './timezoneRules.json';
+
+// The library's own table spans seven centuries, which is 700 kB more in each app.
+moment.tz.load(timezoneRules);
 
 // Dates here are `YYYY-MM-DD` and times are `HH:mm`, as read on the clinic's wall.
 
