@@ -3,7 +3,7 @@ import { bundleProblems } from './bundleProblems';
 
 test('a bundle of the app and its libraries passes', () => {
   const sources = ['index.js', 'src/App.tsx', 'node_modules/library/dev/a.js'];
-  expect(bundleProblems({ bytes: 6_500_000, sources })).toEqual([]);
+  expect(bundleProblems({ bytes: 5_000_000, sources })).toEqual([]);
 });
 
 test.each([
@@ -16,9 +16,9 @@ test.each([
   ]);
 });
 
-test('a bundle over 6.5 MB fails', () => {
-  expect(bundleProblems({ bytes: 6_500_001, sources: ['index.js'] })).toEqual([
-    'the bundle is over 6.50 MB',
+test('a bundle over 5 MB fails', () => {
+  expect(bundleProblems({ bytes: 5_000_001, sources: ['index.js'] })).toEqual([
+    'the bundle is over 5.00 MB',
   ]);
 });
 

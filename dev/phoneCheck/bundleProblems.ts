@@ -1,5 +1,4 @@
-/** Guards against growth. The goal of 5 MB is not met: docs/performance.md says why. */
-const MAX_BYTES = 6_500_000;
+const MAX_BYTES = 5_000_000;
 const NOT_FOR_PHONES =
   /^(dev|test|bench|server|web)\/|node_modules\/react-native-web\//;
 

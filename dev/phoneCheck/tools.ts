@@ -13,6 +13,9 @@ const HERMES_COMPILERS: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
+/** As in android/app/build.gradle and ios/compile-bundle.sh. */
+const RELEASE_FLAGS = ['-O', '-output-source-map', '-fstrip-function-names'];
+
 function run(program: string, parameters: string[]): string {
   return execFileSync(program, parameters, { cwd: root, encoding: 'utf8' });
 }
@@ -41,14 +44,7 @@ export function buildBundle(platform: Platform, folder: string) {
   ]);
   run(
     `${root}/node_modules/hermes-compiler/hermesc/${HERMES_COMPILERS[process.platform]}`,
-    [
-      '-emit-binary',
-      '-O',
-      '-w',
-      '-output-source-map',
-      `-out=${bytecode}`,
-      script,
-    ],
+    ['-emit-binary', '-w', ...RELEASE_FLAGS, `-out=${bytecode}`, script],
   );
 
   const sourceMap: { sources: string[] } = JSON.parse(
