@@ -1,3 +1,4 @@
+import type { Clock } from '@molaro/core/time';
 import { buildServer } from '@molaro/server/buildServer';
 import { migrate } from '@molaro/server/db/migrate';
 import { createLogger } from '@molaro/server/logger';
@@ -11,10 +12,18 @@ import { startMailCatcher } from './mailCatcher';
 
 export const WEB_CLIENT_URL = 'http://127.0.0.1:5173/app/';
 
+export interface DevServerOptions {
+  webRoot?: string;
+  clock?: Clock;
+}
+
 /** The real server with demo data, and stand-ins that catch all that it sends. */
 export async function buildDevServer(
   databaseUrl: string,
-  webRoot = resolve('web/dist'),
+  {
+    webRoot = resolve('web/dist'),
+    clock = { now: () => new Date() },
+  }: DevServerOptions = {},
 ) {
   const logger = createLogger('warn');
   await migrate(databaseUrl, logger);
@@ -24,7 +33,7 @@ export async function buildDevServer(
   const pushes = createFakePushes();
   const server = await buildServer({
     databaseUrl,
-    clock: { now: () => new Date() },
+    clock,
     logger,
     mailer: createSmtpMailer(mail.url, 'Molaro <hello@example.com>'),
     smsSender,
