@@ -1,7 +1,7 @@
 import moment from 'moment-timezone/moment-timezone.js';
 import type { Interval } from './intervals';
 import { DAY, MINUTE, millisecondsOf, toIsoString, type Instant } from './time';
-import timezoneRules from './timezoneRules.json';
+import timezoneRules from './timezoneRules.json' with { type: 'json' };
 
 // The library's own table spans seven centuries, which is 700 kB more in each app.
 moment.tz.load(timezoneRules);
