@@ -10,6 +10,18 @@ const COUNTY_SEAT_CODES = ['PPLC', 'PPLA'];
 const COMMUNE_SEAT_CODE = 'PPLA2';
 const QUALIFIER = / (mare|mari|mic|mica|mici|nou|noua|vechi|veche|jos|sus)$/;
 const KIND_ORDER = ['seat', 'town', 'village'];
+/** As people shorten these towns. `nameKey` spells out the abbreviations that fit any name. */
+const SHORT_NAMES = new Map([
+  ['campulung', ['C-lung', 'C-lung Muscel']],
+  ['campulung moldovenesc', ['C-lung Moldovenesc']],
+  [
+    'drobeta turnu severin',
+    ['Dr. Tr. Severin', 'Drobeta Tr. Severin', 'Tr. Severin'],
+  ],
+  ['miercurea ciuc', ['M. Ciuc']],
+  ['piatra neamt', ['P. Neamț']],
+  ['turnu magurele', ['Tr. Măgurele']],
+]);
 
 const areaNames = new Map(
   [...regions, ...subregions]
@@ -103,14 +115,18 @@ function rowOf(source: GeoName, isCommuneSeat: boolean): PlaceRow {
   const name = spellInRomanian(source.name);
   const commune = communeOf(source).name;
   const officialNames = isCommuneSeat ? [name, commune] : [name];
+  const kind = kindOf(source, isCommuneSeat);
+  const shortNames =
+    kind === 'village' ? [] : (SHORT_NAMES.get(nameKey(name)) ?? []);
   return {
     source,
     label: labelOf(source, isCommuneSeat),
-    kind: kindOf(source, isCommuneSeat),
+    kind,
     names: [
       ...officialNames,
       ...officialNames.map(oldSpellingOf),
       ...otherNamesOf(source),
+      ...shortNames,
     ],
     countyCode: countyOf(source).code,
     commune,

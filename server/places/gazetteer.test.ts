@@ -58,6 +58,16 @@ describe.each([
     },
   ],
   [
+    'a town’s usual short name',
+    {
+      'Str. Crișan 4, Dr. Tr. Severin': 'Drobeta-Turnu Severin, jud. Mehedinți',
+      'Str. Republicii 2, Tr. Măgurele': 'Turnu Măgurele, jud. Teleorman',
+      'Bd. Decebal 5, P. Neamț': 'Piatra Neamț, jud. Neamț',
+      'M. Ciuc, jud. Harghita': 'Miercurea Ciuc, jud. Harghita',
+      'C-lung Moldovenesc': 'Câmpulung Moldovenesc, jud. Suceava',
+    },
+  ],
+  [
     'a sector of Bucharest',
     {
       'Bd. Iuliu Maniu 7, sector 6': 'Sector 6, București',
