@@ -35,10 +35,14 @@ describe.each(roles)('a %s', role => {
   for (const from of appointmentStatuses) {
     for (const to of appointmentStatuses.filter(status => status !== from)) {
       const expected = allowed[`${role} ${from} ${to}`] ?? [];
+      const name =
+        expected.length > 0
+          ? `may turn ${from} into ${to} ${expected.join(' or ')}`
+          : `may never turn ${from} into ${to}`;
 
-      test(`may turn ${from} into ${to} ${expected.join(', ') || 'never'}`, () => {
+      test(name, () => {
         const when = Object.keys(moments).filter(
-          name => !objectionToStatus(visit(from), to, role, moments[name]),
+          moment => !objectionToStatus(visit(from), to, role, moments[moment]),
         );
         expect(when).toEqual(expected);
       });

@@ -13,7 +13,7 @@ test.each([
 });
 
 test('a number from another country keeps its code', () => {
-  expect(toE164('+44 7700 900123')).toBe('+447700900123');
+  expect(toE164('+44 20 7946 0123')).toBe('+442079460123');
 });
 
 test.each(['0721', 'call 0721 234 567', '+999 123456'])(

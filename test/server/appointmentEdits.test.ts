@@ -60,18 +60,18 @@ describe('a patient', () => {
 });
 
 describe('a move by the dentist', () => {
-  test('keeps the visit confirmed, and its length', async ({
-    patient,
-    dentist,
-  }) => {
+  test('keeps the visit confirmed', async ({ patient, dentist }) => {
     const visit = await confirmedVisit(patient, dentist, WHEN);
+    const { body } = await edit(dentist, visit, span('2027-02-06 19:10'));
+    expect(body.status).toBe('confirmed');
+  });
+
+  test('keeps the length when only a start is sent', async ({ dentist }) => {
+    const visit = await walkInVisit(dentist, WHEN, span(WHEN, 45));
     const { body } = await edit(dentist, visit, {
       startAt: at('2027-02-06 19:10'),
     });
-    expect(body).toMatchObject({
-      status: 'confirmed',
-      ...span('2027-02-06 19:10'),
-    });
+    expect(body).toMatchObject(span('2027-02-06 19:10', 45));
   });
 
   test('may overlap the visit’s own old time', async ({ dentist }) => {

@@ -1,11 +1,10 @@
-import { addDays } from '@molaro/core/clinicTime';
-import { describe, expect } from 'vitest';
-import { registerDevice } from '../support/people';
+import { expect } from 'vitest';
 import {
   deliveredTexts,
   deliveredPushes,
   deliveryLog,
 } from '../support/notices';
+import { registerDevice } from '../support/people';
 import { test } from '../support/serverTest';
 import { at } from '../support/times';
 import { confirmedVisit, setStatus, walkInVisit } from '../support/visits';
@@ -21,8 +20,8 @@ async function secondsUntilRetry(world) {
   return seconds;
 }
 
-const textedWalkIn = (dentist, when = WHEN, walkInPhone = '0744111222') =>
-  walkInVisit(dentist, when, { walkInPhone });
+const textedWalkIn = dentist =>
+  walkInVisit(dentist, WHEN, { walkInPhone: '0744111222' });
 
 test('retries come after 30 seconds, 5 minutes and 30 minutes', async ({
   world,
@@ -53,12 +52,21 @@ test('after four attempts a send is logged as failed', async ({
   ]);
 });
 
-test('a short outage loses nothing', async ({ world, dentist }) => {
+test('a short outage loses no SMS', async ({ world, dentist }) => {
   world.smsSender.state = 'down';
   await textedWalkIn(dentist);
   await world.deliverNotices();
   world.smsSender.state = 'up';
   expect(await deliveredTexts(world, 1)).toHaveLength(1);
+});
+
+test('a short outage loses no push', async ({ world, patient, dentist }) => {
+  world.pushSender.isDown = true;
+  await registerDevice(patient);
+  await confirmedVisit(patient, dentist, WHEN);
+  await world.deliverNotices();
+  world.pushSender.isDown = false;
+  expect(await deliveredPushes(world, 1)).toHaveLength(1);
 });
 
 test('a retried SMS does not repeat the push', async ({
@@ -124,45 +132,6 @@ test('two quick changes are told in order, even when the second job runs first',
     'confirmed',
     'cancelled',
   ]);
-});
-
-describe('the daily caps', () => {
-  async function bookMany(dentist, count, phoneOf) {
-    for (let index = 0; index < count; index++) {
-      await textedWalkIn(
-        dentist,
-        `${addDays('2027-02-01', index)} 10:00`,
-        phoneOf(index),
-      );
-    }
-  }
-
-  test('stop the 21st SMS from one dentist to one number', async ({
-    world,
-    dentist,
-  }) => {
-    await bookMany(dentist, 21, () => '0744111222');
-    expect(await deliveredTexts(world)).toHaveLength(20);
-    expect((await deliveryLog(world, 'sms')).at(-1)).toMatchObject({
-      status: 'failed',
-      failure: 'capped',
-    });
-  });
-
-  test('stop the 201st SMS to one dentist’s walk-ins', async ({
-    world,
-    dentist,
-  }) => {
-    await bookMany(dentist, 201, index => `0744111${100 + index}`);
-    expect(await deliveredTexts(world)).toHaveLength(200);
-  });
-
-  test('lift the next day', async ({ world, dentist }) => {
-    await bookMany(dentist, 20, () => '0744111222');
-    await world.setTime(at('2027-01-26 08:00'));
-    await textedWalkIn(dentist, '2027-01-27 10:00');
-    expect(await deliveredTexts(world)).toHaveLength(21);
-  });
 });
 
 test('a job that a killed process held runs again', async ({

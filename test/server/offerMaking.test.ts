@@ -1,3 +1,6 @@
+import { describe, expect } from 'vitest';
+import { ok } from '../support/http';
+import { deliveredTexts, forgetNotices } from '../support/notices';
 import {
   EARLY,
   freeUp,
@@ -5,10 +8,7 @@ import {
   offerTest,
   waitingVisit,
 } from '../support/offerTest';
-import { describe, expect } from 'vitest';
-import { ok } from '../support/http';
 import { signUpDentist, WEEKDAY_HOURS, saveClinic } from '../support/people';
-import { deliveredTexts, forgetNotices } from '../support/notices';
 import { at } from '../support/times';
 import {
   confirmedVisit,
@@ -19,19 +19,12 @@ import {
 } from '../support/visits';
 
 describe('an earlier time is offered', () => {
-  offerTest(
-    'after a cancellation, for 30 minutes',
-    async ({ patient, dentist, waiting }) => {
-      await freeUp(dentist);
-      expect(await offersTo(patient)).toMatchObject([
-        {
-          appointmentId: waiting.id,
-          ...span(EARLY),
-          expiresAt: at('2027-01-25 08:30'),
-        },
-      ]);
-    },
-  );
+  offerTest('after a cancellation', async ({ patient, dentist, waiting }) => {
+    await freeUp(dentist);
+    expect(await offersTo(patient)).toMatchObject([
+      { appointmentId: waiting.id, ...span(EARLY) },
+    ]);
+  });
 
   offerTest('after a decline', async ({ patient, otherPatient, dentist }) => {
     await setStatus(
@@ -77,6 +70,13 @@ describe('an earlier time is offered', () => {
     },
   );
 
+  offerTest('for 30 minutes', async ({ patient, dentist }) => {
+    await freeUp(dentist);
+    expect(await offersTo(patient)).toMatchObject([
+      { expiresAt: at('2027-01-25 08:30') },
+    ]);
+  });
+
   offerTest('one at a time', async ({ patient, dentist }) => {
     await freeUp(dentist);
     await freeUp(dentist, '2027-02-02 10:00');
@@ -88,8 +88,6 @@ describe('an earlier time is offered', () => {
     async ({ world, patient, dentist }) => {
       await world.setTime(at('2027-01-25 21:00'));
       await freeUp(dentist);
-      expect(await offersTo(patient)).toEqual([]);
-
       await world.setTime(at('2027-01-26 08:00'));
       await world.runJob('offers');
       expect(await offersTo(patient)).toMatchObject([span(EARLY)]);
@@ -106,6 +104,12 @@ describe('an earlier time is offered', () => {
 });
 
 describe('no offer is made', () => {
+  offerTest('in the night', async ({ world, patient, dentist }) => {
+    await world.setTime(at('2027-01-25 21:00'));
+    await freeUp(dentist);
+    expect(await offersTo(patient)).toEqual([]);
+  });
+
   offerTest('of a later time', async ({ patient, dentist }) => {
     await freeUp(dentist, '2027-02-16 10:00');
     expect(await offersTo(patient)).toEqual([]);

@@ -25,7 +25,7 @@ test.for(['toma andrei', '0721 234', '+40 721-234-567', '0040721234567'])(
   },
 );
 
-test('a dentist cannot find or open another dentist’s patient', async ({
+test('a dentist cannot find another dentist’s patient', async ({
   world,
   patient,
   dentist,
@@ -33,6 +33,15 @@ test('a dentist cannot find or open another dentist’s patient', async ({
   await confirmedVisit(patient, dentist, '2027-02-01 10:00');
   const otherDentist = await signUpDentist(world);
   expect(await namesListed(otherDentist, 'q=toma')).toEqual([]);
+});
+
+test('a dentist cannot open another dentist’s patient', async ({
+  world,
+  patient,
+  dentist,
+}) => {
+  await confirmedVisit(patient, dentist, '2027-02-01 10:00');
+  const otherDentist = await signUpDentist(world);
   expect((await otherDentist.get(`/patients/${patient.id}`)).status).toBe(404);
 });
 
@@ -82,7 +91,7 @@ test('only completed appointments count as visits', async ({
 }) => {
   const attended = await confirmedVisit(patient, dentist, '2027-02-01 10:00');
   const missed = await confirmedVisit(patient, dentist, '2027-02-01 11:00');
-  const next = await confirmedVisit(patient, dentist, '2027-02-08 10:00');
+  await confirmedVisit(patient, dentist, '2027-02-08 10:00');
   await world.setTime(missed.endAt);
   await setStatus(dentist, attended, 'completed');
   await setStatus(dentist, missed, 'no_show');
@@ -91,6 +100,18 @@ test('only completed appointments count as visits', async ({
     visitCount: 1,
     noShowCount: 1,
     lastVisitAt: attended.startAt,
-    nextVisitAt: next.startAt,
   });
+});
+
+test('a patient’s next visit is the first that has not ended', async ({
+  world,
+  patient,
+  dentist,
+}) => {
+  const ended = await confirmedVisit(patient, dentist, '2027-02-01 10:00');
+  const next = await confirmedVisit(patient, dentist, '2027-02-08 10:00');
+  await world.setTime(ended.endAt);
+  expect((await dentist.get(`/patients/${patient.id}`)).body.nextVisitAt).toBe(
+    next.startAt,
+  );
 });

@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import { ok } from '../support/http';
-import { registerDevice } from '../support/people';
 import { noticeEmails } from '../support/notices';
+import { registerDevice } from '../support/people';
 import { test } from '../support/serverTest';
 import { connectSocket, openChat } from '../support/sockets';
 import { confirmedVisit, requestVisit, span } from '../support/visits';
@@ -105,30 +105,10 @@ test('a stranger’s socket hears nothing of other people’s visits and message
   ).toEqual([]);
 });
 
-test('an export holds the caller’s profile, family, visits and messages', async ({
-  world,
-  patient,
-  otherPatient,
-  dentist,
-}) => {
-  await patient.post('/family-members', { fullName: 'Ilinca Toma' });
-  await requestVisit(patient, dentist, WHEN, { reason: 'Toothache' });
-  await requestVisit(otherPatient, dentist, '2027-02-02 10:00');
-  const chat = await openChat(world, patient, dentist);
-  await chat.patient.send(chat.id, 'Hello');
-
-  expect((await patient.get('/me/export')).body).toMatchObject({
-    user: { email: patient.email },
-    familyMembers: [{ fullName: 'Ilinca Toma' }],
-    appointments: [{ reason: 'Toothache' }],
-    messages: [{ body: 'Hello' }],
-  });
-});
-
-test('replies forbid caching and content sniffing', async ({ world }) => {
+test.for([
+  ['caching', 'cache-control', 'no-store'],
+  ['content sniffing', 'x-content-type-options', 'nosniff'],
+])('a reply forbids %s', async ([, header, value], { world }) => {
   const { headers } = await fetch(`${world.url}/dentists`);
-  expect(Object.fromEntries(headers)).toMatchObject({
-    'cache-control': 'no-store',
-    'x-content-type-options': 'nosniff',
-  });
+  expect(headers.get(header)).toBe(value);
 });

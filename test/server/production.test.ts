@@ -45,6 +45,9 @@ afterAll(async () => {
   await Promise.all([mail.stop(), gateway.stop(), database.drop()]);
 });
 
+const signUpOnEach = () =>
+  Promise.all([signUpDentist(first), signUpPatient(second)]);
+
 /** Production reads the real clock, so the slot comes from what the server offers. */
 async function requestNextSlot(patient, dentist) {
   const { nextSlots } = await ok(patient.get(`/dentists/${dentist.id}`));
@@ -67,10 +70,7 @@ function runAccountCommand(...words) {
 }
 
 test('an accepted request is texted through the gateway', async () => {
-  const [dentist, patient] = await Promise.all([
-    signUpDentist(first),
-    signUpPatient(first),
-  ]);
+  const [dentist, patient] = await signUpOnEach();
   const texted = gateway.next();
   await setStatus(
     dentist,
@@ -83,25 +83,26 @@ test('an accepted request is texted through the gateway', async () => {
   });
 });
 
-test('a request sent to one process is announced and pushed to a client of the other', async () => {
-  const [dentist, patient] = await Promise.all([
-    signUpDentist(first),
-    signUpPatient(second),
-  ]);
+test('a request sent to one process is announced to a client of the other', async () => {
+  const [dentist, patient] = await signUpOnEach();
+  const announced = (await connectSocket(first, dentist)).next(
+    'appointment:changed',
+  );
+  const { id } = await requestNextSlot(patient, dentist);
+  expect(await announced).toMatchObject({ id });
+});
+
+test('a request sent to one process is pushed to a client of the other', async () => {
+  const [dentist, patient] = await signUpOnEach();
   await registerDevice(dentist);
   const device = await connectSocket(first, dentist);
   device.socket.on('push', (_, acknowledge) => acknowledge());
-  const arrivals = Promise.all([
-    device.next('appointment:changed'),
-    device.next('push'),
-  ]);
-
+  const pushed = device.next('push');
   const { id } = await requestNextSlot(patient, dentist);
-
-  expect(await arrivals).toMatchObject([
-    { id },
-    { title: 'New request', data: { appointmentId: id } },
-  ]);
+  expect(await pushed).toMatchObject({
+    title: 'New request',
+    data: { appointmentId: id },
+  });
 });
 
 test.for([
@@ -110,10 +111,7 @@ test.for([
 ])(
   'a %s message sent to one process reaches a client of the other',
   async ([, body]) => {
-    const [dentist, patient] = await Promise.all([
-      signUpDentist(first),
-      signUpPatient(second),
-    ]);
+    const [dentist, patient] = await signUpOnEach();
     const { id } = await ok(
       patient.post('/conversations', { dentistId: dentist.id }),
     );

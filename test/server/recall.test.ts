@@ -5,7 +5,7 @@ import { test } from '../support/serverTest';
 import { at } from '../support/times';
 import { confirmedVisit, setStatus } from '../support/visits';
 
-const DUE = '2027-03-01 10:00';
+const DUE = '2027-03-01 12:00';
 
 /** The dentist recalls after a month, and the patient's last visit was on 1 February. */
 const recallTest = test.extend({

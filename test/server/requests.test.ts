@@ -1,7 +1,8 @@
 import { describe, expect } from 'vitest';
+import { atOnce } from '../support/atOnce';
 import { ok } from '../support/http';
-import { signUpDentist, signUpPatient } from '../support/people';
 import { deliveredTexts } from '../support/notices';
+import { signUpDentist, signUpPatient } from '../support/people';
 import { test } from '../support/serverTest';
 import { connectSocket } from '../support/sockets';
 import { at } from '../support/times';
@@ -48,9 +49,7 @@ test.for([
 test.for([20, 50])(
   'of %i patients who request one slot at once, one gets it',
   async (count, { world, dentist }) => {
-    const patients = await Promise.all(
-      Array.from({ length: count }, () => signUpPatient(world)),
-    );
+    const patients = await atOnce(count, () => signUpPatient(world));
     const replies = await Promise.all(
       patients.map(patient => tryRequest(patient, dentist, MONDAY_AT_TEN)),
     );
@@ -67,9 +66,7 @@ test('of ten requests at once from one patient to ten dentists, three stand', as
   world,
   patient,
 }) => {
-  const dentists = await Promise.all(
-    Array.from({ length: 10 }, () => signUpDentist(world)),
-  );
+  const dentists = await atOnce(10, () => signUpDentist(world));
   const replies = await Promise.all(
     dentists.map(dentist => tryRequest(patient, dentist, MONDAY_AT_TEN)),
   );

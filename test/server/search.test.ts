@@ -1,4 +1,5 @@
 import { describe, expect } from 'vitest';
+import { atOnce } from '../support/atOnce';
 import { ok } from '../support/http';
 import { signUpDentist } from '../support/people';
 import { test } from '../support/serverTest';
@@ -83,9 +84,7 @@ test('the 50 km limit applies before rounding', async ({ world, visitor }) => {
 });
 
 test('only the nearest 50 are listed', async ({ world, visitor }) => {
-  await Promise.all(
-    Array.from({ length: 51 }, (_, index) => dentistAway(world, index / 2)),
-  );
+  await atOnce(51, index => dentistAway(world, index / 2));
   const names = await namesFound(visitor, HERE);
   expect([names.length, names.at(-1)]).toEqual([50, '24.5 km']);
 });

@@ -68,16 +68,25 @@ test('a requested slot is no longer offered', async ({
   );
 });
 
-test('a cancelled visit gives its slot back', async ({
+test('a cancelled visit’s slot is offered again', async ({
+  visitor,
+  patient,
+  dentist,
+}) => {
+  const visit = await confirmedVisit(patient, dentist, '2027-02-01 09:30');
+  await setStatus(patient, visit, 'cancelled');
+  expect(await freeStarts(visitor, dentist, '2027-02-01')).toContain(
+    visit.startAt,
+  );
+});
+
+test('a cancelled visit’s slot can be booked again', async ({
   patient,
   otherPatient,
   dentist,
 }) => {
   const visit = await confirmedVisit(patient, dentist, '2027-02-01 09:30');
   await setStatus(patient, visit, 'cancelled');
-  expect(await freeStarts(otherPatient, dentist, '2027-02-01')).toContain(
-    visit.startAt,
-  );
   expect(
     (await tryRequest(otherPatient, dentist, '2027-02-01 09:30')).status,
   ).toBe(201);

@@ -1,21 +1,32 @@
+import { request, type IncomingMessage } from 'node:http';
+import { text } from 'node:stream/consumers';
+
+// Node's `fetch` took a tenth of the server tests' time.
+function send(url, options, body): Promise<IncomingMessage> {
+  return new Promise((resolve, reject) =>
+    request(url, options, resolve).on('error', reject).end(body),
+  );
+}
+
 /** Plain HTTP calls to the server, each resolving with `{ status, body }`. */
 export function callerOf(url: string, token?: string) {
   const method =
     (name: string) =>
-    async (path: string, body?: unknown, headers = {}) => {
-      const response = await fetch(url + path, {
-        method: name,
-        body: JSON.stringify(body),
-        headers: {
-          ...(body !== undefined && { 'content-type': 'application/json' }),
-          ...(token && { authorization: `Bearer ${token}` }),
-          ...headers,
-        },
-      });
-      const text = await response.text();
+    async (path: string, body?: unknown, moreHeaders = {}) => {
+      const headers = {
+        ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...moreHeaders,
+      };
+      const response = await send(
+        url + path,
+        { method: name, headers },
+        JSON.stringify(body),
+      );
+      const json = await text(response);
       return {
-        status: response.status,
-        body: text ? JSON.parse(text) : undefined,
+        status: response.statusCode,
+        body: json ? JSON.parse(json) : undefined,
       };
     };
   return {

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { callerOf, ok } from './http';
 
 // Everyone here signs up as a real user does: over HTTP, with the code from their email.
@@ -19,10 +19,12 @@ export async function codeSentTo(world, email) {
 /** Signs in by code, which for a new address makes an account without a role. */
 export async function signIn(world, email = `${randomUUID()}@example.com`) {
   const visitor = visitorOf(world);
-  await ok(visitor.post('/auth/code/request', { email }));
+  // From one network address, a fast machine would use up a real minute's sign-ins.
+  const network = { 'x-forwarded-for': `127.0.1.${randomInt(1, 255)}` };
+  await ok(visitor.post('/auth/code/request', { email }, network));
   const code = await codeSentTo(world, email);
   const { token, user } = await ok(
-    visitor.post('/auth/code/verify', { email, code }),
+    visitor.post('/auth/code/verify', { email, code }, network),
   );
   return { id: user.id, email, token, user, ...callerOf(world.url, token) };
 }

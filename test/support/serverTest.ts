@@ -1,17 +1,24 @@
 import { test as plainTest } from 'vitest';
 import { signUpDentist, signUpPatient, visitorOf } from './people';
+import { openChat } from './sockets';
 import { startWorld } from './world';
 
-/** Vitest's `test`, with an empty server, and a dentist and a patient for those who ask. */
+// One for each worker: starting a server takes about a second, and emptying it a few milliseconds.
+let workersWorld;
+
+/** Vitest calls this again for each `test.extend`, so only the first call starts and stops it. */
+async function provideWorkersWorld({}, provide) {
+  if (workersWorld) {
+    return provide(workersWorld);
+  }
+  workersWorld = await startWorld();
+  await provide(workersWorld);
+  await workersWorld.stop();
+}
+
+/** Vitest's `test`, with an empty server, and a dentist, a patient and their chat for those who ask. */
 export const test = plainTest.extend({
-  sharedWorld: [
-    async ({}, provide) => {
-      const world = await startWorld();
-      await provide(world);
-      await world.stop();
-    },
-    { scope: 'file' },
-  ],
+  sharedWorld: [provideWorkersWorld, { scope: 'worker' }],
   async world({ sharedWorld }, provide) {
     await provide(sharedWorld);
     await sharedWorld.reset();
@@ -26,4 +33,6 @@ export const test = plainTest.extend({
         phone: '+40733000111',
       }),
     ),
+  chat: async ({ world, patient, dentist }, provide) =>
+    provide(await openChat(world, patient, dentist)),
 });

@@ -65,6 +65,7 @@ export async function startWorld({
       authSecret: 'a secret that only tests use',
       publicUrl: 'https://molaro.example.com',
       supportEmail: 'support@example.com',
+      trustProxy: '127.0.0.1',
       webRoot,
       // The fakes answer at once or never, so this only decides how long a hanging one is waited for.
       sendTimeout: 50,
