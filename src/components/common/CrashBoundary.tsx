@@ -1,24 +1,29 @@
 import { useUser } from '@molaro/client/state/clientState';
 import { Component, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 import { useDevice } from '../../services/DeviceProvider';
+import { searchCleared } from '../../shared/redux/searchSlice';
 import { EmptyState } from './EmptyState';
 import { ScrollScreen } from './Screen';
 
 /** Reports a screen that fails to render, under the user's id, and offers a fresh start. */
 export function CrashBoundary({ children }: { children: ReactNode }) {
   const { crashReports } = useDevice();
+  const dispatch = useDispatch();
   const userId = useUser()?.id ?? null;
 
   useEffect(() => {
     crashReports.setUserId(userId);
   }, [crashReports, userId]);
 
-  return (
-    <ErrorBoundary onError={error => crashReports.report(error)}>
-      {children}
-    </ErrorBoundary>
-  );
+  function onError(error: unknown) {
+    crashReports.report(error);
+    // The same search could crash the fresh start too.
+    dispatch(searchCleared());
+  }
+
+  return <ErrorBoundary onError={onError}>{children}</ErrorBoundary>;
 }
 
 interface ErrorBoundaryProps {

@@ -4,23 +4,28 @@ import Check from 'lucide-react-native/icons/check';
 import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { radii, sizes, spacing } from '../../styles/measures';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
+import { SearchField } from './SearchField';
 import type { NearMe } from './useNearMe';
 
 interface Props {
-  field: ReactNode;
+  isSearching: boolean;
   nearMe: NearMe;
   showsMap: boolean;
   onToggleMap(): void;
 }
 
-export function SearchBand({ field, nearMe, showsMap, onToggleMap }: Props) {
+export function SearchBand({
+  isSearching,
+  nearMe,
+  showsMap,
+  onToggleMap,
+}: Props) {
   const { t } = useTranslation();
   return (
     <View>
@@ -39,7 +44,7 @@ export function SearchBand({ field, nearMe, showsMap, onToggleMap }: Props) {
         <Rect width="100%" height="100%" fill="url(#band)" />
       </Svg>
       <View style={styles.controls}>
-        {field}
+        <SearchField isSearching={isSearching} />
         <View style={styles.buttons}>
           <BandButton
             icon={nearMe.isOn ? Check : LocateFixed}

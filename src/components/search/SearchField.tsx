@@ -6,22 +6,23 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { searchChanged, selectSearch } from '../../shared/redux/searchSlice';
 import { radii, sizes } from '../../styles/measures';
 import { inputText } from '../../styles/typography';
 import { IconButton } from '../common/IconButton';
 
-interface Props {
-  isSearching: boolean;
-  /** Called once typing pauses, so that a keystroke neither calls the server nor redraws the list. */
-  onSearch(text: string): void;
-}
-
-export function SearchField({ isSearching, onSearch }: Props) {
+export function SearchField({ isSearching }: { isSearching: boolean }) {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const searched = usePausedText(text.trim());
+  const dispatch = useDispatch();
+  const search = useSelector(selectSearch);
+  const [text, setText] = useState(search.text);
+  const pausedText = usePausedText(text.trim());
 
-  useEffect(() => onSearch(searched), [searched, onSearch]);
+  // Only once typing pauses, so that a keystroke neither calls the server nor redraws the list.
+  useEffect(() => {
+    dispatch(searchChanged({ text: pausedText }));
+  }, [pausedText, dispatch]);
 
   return (
     <View style={styles.field}>

@@ -1,19 +1,38 @@
+import type { Coordinates } from '@molaro/core/distance';
 import { useMutation } from '@tanstack/react-query';
+import { useDispatch, useSelector } from 'react-redux';
 import { useDevice } from '../../services/DeviceProvider';
+import { searchChanged, selectSearch } from '../../shared/redux/searchSlice';
 
 export type NearMe = ReturnType<typeof useNearMe>;
 
 export function useNearMe() {
   const { location } = useDevice();
+  const dispatch = useDispatch();
+  const { position } = useSelector(selectSearch);
   const { data, isPending, mutate, reset } = useMutation({
     mutationFn: () => location.locate(),
   });
+
+  function searchAround(centre: Coordinates | undefined) {
+    dispatch(searchChanged({ position: centre }));
+  }
+
   return {
-    isOn: isPending || data?.status === 'found',
+    isOn: isPending || position !== undefined,
     isLocating: isPending,
-    position: data?.status === 'found' ? data.position : undefined,
+    position,
     failure: data?.status === 'found' ? undefined : data?.status,
-    turnOn: () => mutate(),
-    turnOff: reset,
+    turnOn() {
+      mutate(undefined, {
+        onSuccess: result =>
+          searchAround(result.status === 'found' ? result.position : undefined),
+      });
+    },
+    turnOff() {
+      // Also drops a position that is still being looked for.
+      reset();
+      searchAround(undefined);
+    },
   };
 }

@@ -1,7 +1,7 @@
 import { useDentistSearch } from '@molaro/client/queries/dentists';
 import { NEAR_ME_RADIUS_KM } from '@molaro/core/limits';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
 import { EmptyState } from '../../components/common/EmptyState';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
@@ -9,38 +9,34 @@ import { DentistCard } from '../../components/search/DentistCard';
 import { DentistMap } from '../../components/search/DentistMap';
 import { LocationNotice } from '../../components/search/LocationNotice';
 import { SearchBand } from '../../components/search/SearchBand';
-import { SearchField } from '../../components/search/SearchField';
 import { useNearMe, type NearMe } from '../../components/search/useNearMe';
+import { searchChanged, selectSearch } from '../../shared/redux/searchSlice';
 
 export function SearchScreen() {
-  const [text, setText] = useState('');
-  const [showsMap, setShowsMap] = useState(false);
+  const dispatch = useDispatch();
+  const { text, showsMap } = useSelector(selectSearch);
   const nearMe = useNearMe();
   const search = { q: text, ...nearMe.position };
   const query = useDentistSearch(search);
   const notice = nearMe.failure && (
     <LocationNotice failure={nearMe.failure} onRetry={nearMe.turnOn} />
   );
+  const toggleMap = () => dispatch(searchChanged({ showsMap: !showsMap }));
 
   return (
     <Screen>
       <SearchBand
-        field={
-          <SearchField
-            isSearching={query.isPlaceholderData}
-            onSearch={setText}
-          />
-        }
+        isSearching={query.isPlaceholderData}
         nearMe={nearMe}
         showsMap={showsMap}
-        onToggleMap={() => setShowsMap(!showsMap)}
+        onToggleMap={toggleMap}
       />
       {showsMap && query.data?.length ? (
         <DentistMap
           query={query}
           userPosition={nearMe.position}
           notice={notice}
-          onShowList={() => setShowsMap(false)}
+          onShowList={toggleMap}
         />
       ) : (
         <PagedList

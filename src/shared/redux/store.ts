@@ -1,6 +1,7 @@
 import { clientReducers } from '@molaro/client/state/clientState';
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore, type Storage } from 'redux-persist';
+import { searchSlice } from './searchSlice';
 import { storageFailed, storageSlice } from './storageSlice';
 
 export function createStore(storage: Storage) {
@@ -28,6 +29,7 @@ export function createStore(storage: Storage) {
         { ...saving, key: 'outbox', storage: writableOnceRead(storage) },
         clientReducers.outbox,
       ),
+      search: searchSlice.reducer,
       storage: storageSlice.reducer,
     }),
     // redux-persist's actions carry functions, and Immer already freezes the state.
