@@ -1,6 +1,7 @@
 import { palette } from '@molaro/client/palette';
 import type { ReactNode } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -21,6 +22,16 @@ interface Props {
  */
 export function Overlay({ visible, onClose, placement, children }: Props) {
   const insets = useSafeAreaInsets();
+
+  // Tapping beside a field is how an iPhone's keyboard is put away, which must not cost the text.
+  function pressScrim() {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    } else {
+      onClose();
+    }
+  }
+
   return (
     <Modal
       visible={visible}
@@ -40,7 +51,7 @@ export function Overlay({ visible, onClose, placement, children }: Props) {
       >
         <Pressable
           aria-hidden
-          onPress={() => onClose()}
+          onPress={pressScrim}
           style={StyleSheet.absoluteFill}
         />
         {children}
