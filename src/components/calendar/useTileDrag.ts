@@ -4,7 +4,7 @@ import { useClient } from '@molaro/client/clientContext';
 import { useIsOffline } from '@molaro/client/state/clientState';
 import { allowedActions } from '@molaro/core/appointmentRules';
 import { clinicDateOf } from '@molaro/core/clinicTime';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Animated } from 'react-native';
 import {
   usePanGesture,
@@ -32,6 +32,14 @@ export function useTileDrag(
   const canMove =
     entry.kind === 'appointment' &&
     allowedActions(entry, 'dentist', clock.now()).reschedule;
+
+  // A tile that goes mid-drag, because its patient has cancelled, never hears the finger lift.
+  const abandon = useEffectEvent(() => {
+    if (target) {
+      edgeScroll.stop();
+    }
+  });
+  useEffect(() => () => abandon(), []);
 
   const distanceOf = (drag: PanGestureActiveEvent) => ({
     x: grid.dates.length > 1 ? drag.translationX : 0,
