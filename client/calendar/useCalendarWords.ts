@@ -93,11 +93,7 @@ export function useCalendarWords() {
     visit: (appointment: Appointment) =>
       joined(name(appointment.patient), period(appointment)),
     visitType: ({ visitType }: Appointment) =>
-      visitType &&
-      joined(
-        visitType.name,
-        visitType.price !== null && formats.price(visitType.price),
-      ),
+      visitType && formats.visitType(visitType),
     /** On a request to move, the time that the patient has now. */
     timeToReplace: ({ status, replacesStartAt }: Appointment) =>
       status === 'requested' && replacesStartAt

@@ -1,3 +1,4 @@
+import type { VisitType } from '@molaro/core/api/visitTypes';
 import {
   clinicDateOf,
   clinicTimeOf,
@@ -19,6 +20,8 @@ export function createFormats(t: TFunction, language: Language, clock: Clock) {
   const today = (timezone: string) => clinicDateOf(clock.now(), timezone);
   const decimal = (value: number, digits: number) =>
     value.toFixed(digits).replace('.', t('formats.decimalMark'));
+  const price = (lei: number) =>
+    t('formats.price', { lei: decimal(lei, Number.isInteger(lei) ? 0 : 2) });
 
   function nearbyDayName(date: string, timezone: string): string | undefined {
     const names = [
@@ -91,8 +94,12 @@ export function createFormats(t: TFunction, language: Language, clock: Clock) {
     distance: (kilometres: number) =>
       t('formats.distance', { kilometres: decimal(kilometres, 1) }),
     /** `150 lei` or `149.50 lei` */
-    price: (lei: number) =>
-      t('formats.price', { lei: decimal(lei, Number.isInteger(lei) ? 0 : 2) }),
+    price,
+    /** `Root canal · 500 lei`, or the name alone */
+    visitType: (visitType: Pick<VisitType, 'name' | 'price'>) =>
+      visitType.price === null
+        ? visitType.name
+        : `${visitType.name} · ${price(visitType.price)}`,
     /** `16.7%` for a sixth */
     percentage: (rate: number) => `${decimal(rate * 100, 1)}%`,
     /** A name, or "Deleted user" in the user's language. */

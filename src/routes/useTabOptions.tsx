@@ -1,7 +1,14 @@
 import { palette } from '@molaro/client/palette';
+import { useCounters } from '@molaro/client/queries/counters';
 import { useUser } from '@molaro/client/state/clientState';
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Inbox from 'lucide-react-native/icons/inbox';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,12 +26,14 @@ interface Tab {
   count?: number;
 }
 
+/** The header, label, icon and counter of each tab, for both roles. */
 export function useTabOptions() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const user = useUser();
+  const counters = useCounters();
 
-  return ({
+  const optionsOf = ({
     name,
     icon: Icon,
     title = name,
@@ -49,6 +58,31 @@ export function useTabOptions() {
     tabBarLabelStyle: styles.label,
     tabBarStyle: [styles.bar, { height: sizes.tabBar + insets.bottom }],
   });
+
+  return {
+    Search: optionsOf({
+      name: t('common.search'),
+      title: t('booking.findDentist'),
+      icon: Search,
+    }),
+    Appointments: optionsOf({
+      name: t('common.appointments'),
+      title: t('booking.myAppointments'),
+      icon: CalendarCheck,
+    }),
+    Calendar: optionsOf({ name: t('common.calendar'), icon: CalendarDays }),
+    Requests: optionsOf({
+      name: t('common.requests'),
+      icon: Inbox,
+      count: counters.requests,
+    }),
+    Messages: optionsOf({
+      name: t('common.messages'),
+      icon: MessageCircle,
+      count: counters.messages,
+    }),
+    Settings: optionsOf({ name: t('common.settings'), icon: Settings }),
+  };
 }
 
 const styles = StyleSheet.create({

@@ -30,11 +30,7 @@ export function VisitFacts({ appointment }: { appointment: Appointment }) {
           <InfoRow
             icon={Stethoscope}
             label={t('booking.visit')}
-            value={
-              visitType.price === null
-                ? visitType.name
-                : `${visitType.name} · ${formats.price(visitType.price)}`
-            }
+            value={formats.visitType(visitType)}
           />
         )}
         <InfoRow

@@ -4,12 +4,12 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { PickerField, PickerRow } from '../../components/calendar/PickerField';
-import { SaveFooter } from '../../components/calendar/SaveFooter';
 import { useShowInCalendar } from '../../components/calendar/useShowInCalendar';
 import { Card } from '../../components/common/Card';
 import { FormTextField } from '../../components/common/FormTextField';
 import { LeaveGuard } from '../../components/common/LeaveGuard';
 import { Notice } from '../../components/common/Notice';
+import { SaveButton } from '../../components/common/SaveButton';
 import { ScrollScreen } from '../../components/common/Screen';
 import { SettingsRow, SwitchRow } from '../../components/common/SettingsRow';
 import { Sheet } from '../../components/common/Sheet';
@@ -39,7 +39,7 @@ export function BlockTimeScreen({
   return (
     <ScrollScreen
       footer={
-        <SaveFooter
+        <SaveButton
           label={t('calendar.block.action')}
           error={inTheWay ? null : save.error}
           busy={save.isPending}

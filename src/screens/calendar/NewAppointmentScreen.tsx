@@ -5,13 +5,13 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../components/calendar/ChoiceField';
 import { PatientFields } from '../../components/calendar/PatientFields';
-import { SaveFooter } from '../../components/calendar/SaveFooter';
 import { useShowInCalendar } from '../../components/calendar/useShowInCalendar';
 import { VisitTimeFields } from '../../components/calendar/VisitTimeFields';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { FormTextField } from '../../components/common/FormTextField';
 import { LeaveGuard } from '../../components/common/LeaveGuard';
+import { SaveButton } from '../../components/common/SaveButton';
 import { ScrollScreen } from '../../components/common/Screen';
 import { useToast } from '../../components/common/Toast';
 import type { ScreenProps } from '../../routes/routeList';
@@ -32,7 +32,7 @@ export function NewAppointmentScreen({
   return (
     <ScrollScreen
       footer={
-        <SaveFooter
+        <SaveButton
           label={t('calendar.book')}
           error={save.error}
           busy={save.isPending}

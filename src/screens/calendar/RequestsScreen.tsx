@@ -4,7 +4,6 @@ import {
   useInbox,
   type InboxList,
 } from '@molaro/client/calendar/useInbox';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,11 +15,12 @@ import { FailureNotice } from '../../components/common/FailureNotice';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 import { TopTabs } from '../../components/common/TopTabs';
+import { useHomeAction } from '../../routes/useHomeAction';
 import { spacing } from '../../styles/measures';
 
 export function RequestsScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const home = useHomeAction();
   const words = useCalendarWords();
   const inbox = useInbox();
   const decisions = usePhoneDecisions();
@@ -52,11 +52,7 @@ export function RequestsScreen() {
             drawing={list === 'requests' ? 'inbox' : 'calendar'}
             title={t(`calendar.${list}.empty`)}
             hint={t(`calendar.${list}.hint`)}
-            action={{
-              label: t('calendar.open'),
-              onPress: () =>
-                navigation.navigate('DentistTabs', { screen: 'Calendar' }),
-            }}
+            action={home.action}
           />
         }
       />

@@ -4,13 +4,13 @@ import { useAppointment } from '@molaro/client/queries/appointments';
 import type { Appointment } from '@molaro/core/api/appointments';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SaveFooter } from '../../components/calendar/SaveFooter';
 import { useShowInCalendar } from '../../components/calendar/useShowInCalendar';
 import { VisitTimeFields } from '../../components/calendar/VisitTimeFields';
 import { Card } from '../../components/common/Card';
 import { Notice } from '../../components/common/Notice';
 import { PersonRow } from '../../components/common/PersonRow';
 import { QueryScreen } from '../../components/common/QueryView';
+import { SaveButton } from '../../components/common/SaveButton';
 import { ScrollScreen } from '../../components/common/Screen';
 import { useToast } from '../../components/common/Toast';
 import type { ScreenProps } from '../../routes/routeList';
@@ -37,7 +37,7 @@ function RescheduleForm({ appointment }: { appointment: Appointment }) {
   return (
     <ScrollScreen
       footer={
-        <SaveFooter
+        <SaveButton
           label={t('calendar.move.confirm')}
           error={save.error}
           busy={save.isPending}

@@ -1,10 +1,10 @@
 import { useConversations } from '@molaro/client/chat/conversations';
 import { useTranslation } from 'react-i18next';
 import { ConversationCard } from '../../components/chat/ConversationCard';
-import { useHomeAction } from '../../components/chat/useHomeAction';
 import { EmptyState } from '../../components/common/EmptyState';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
+import { useHomeAction } from '../../routes/useHomeAction';
 
 export function ConversationsScreen() {
   const { t } = useTranslation();

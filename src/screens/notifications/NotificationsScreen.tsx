@@ -1,7 +1,6 @@
 import { useNotifications } from '@molaro/client/notifications/notificationList';
 import { useCounters } from '@molaro/client/queries/counters';
 import { useTranslation } from 'react-i18next';
-import { useHomeAction } from '../../components/chat/useHomeAction';
 import { EmptyState } from '../../components/common/EmptyState';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
@@ -10,6 +9,7 @@ import { PushPermissionNotice } from '../../components/notifications/PushPermiss
 import { UnreadBar } from '../../components/notifications/UnreadBar';
 import { useOpenNotification } from '../../components/notifications/useOpenNotification';
 import { usePushPermission } from '../../components/notifications/usePushPermission';
+import { useHomeAction } from '../../routes/useHomeAction';
 
 export function NotificationsScreen() {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useIsOffline } from '@molaro/client/state/clientState';
-import { Button } from '../common/Button';
-import { FailureNotice } from '../common/FailureNotice';
+import { Button } from './Button';
+import { FailureNotice } from './FailureNotice';
 
 interface Props {
   label: string;
@@ -10,7 +10,8 @@ interface Props {
   onPress(): void;
 }
 
-export function SaveFooter({ error, disabled, ...button }: Props) {
+/** A form's main button, under the reason why the last try failed. */
+export function SaveButton({ error, disabled, ...button }: Props) {
   const isOffline = useIsOffline();
   return (
     <>
