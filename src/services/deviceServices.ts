@@ -1,3 +1,4 @@
+import type { TokenStore } from '@molaro/client/connection/session';
 import type { Push } from '@molaro/core/api/socketEvents';
 import type { Coordinates } from '@molaro/core/distance';
 import type { Clock } from '@molaro/core/time';
@@ -9,7 +10,7 @@ export interface DeviceServices {
   settings: DeviceSettings;
   clock: Clock;
   storage: DeviceStorage;
-  keychain: Keychain;
+  keychain: TokenStore;
   network: Network;
   location: DeviceLocation;
   notifications: DeviceNotifications;
@@ -32,16 +33,9 @@ export interface DeviceStorage {
   removeItem(key: string): Promise<void>;
 }
 
-/** Holds the bearer token. */
-export interface Keychain {
-  read(): Promise<string | null>;
-  save(token: string): Promise<void>;
-  clear(): Promise<void>;
-}
-
 export interface Network {
-  /** Reports the radio's state, which is only a hint of whether the API can be reached. */
-  subscribe(listener: (connected: boolean) => void): Unsubscribe;
+  /** Tells when the radio's state changes. Only a call shows whether the API can be reached. */
+  subscribe(onChange: () => void): Unsubscribe;
 }
 
 export type LocationResult =
@@ -117,8 +111,6 @@ export interface DateTimePickerProps {
   value: Date;
   /** The clinic's zone, in which the picker shows and reads its value. */
   timeZoneName: string;
-  minimumDate?: Date;
-  maximumDate?: Date;
   minuteInterval?: 1 | 5 | 10 | 15 | 30;
   /** The app's language, such as `ro`. Android's dialogs follow the phone's instead. */
   language: string;

@@ -1,14 +1,14 @@
+import type { TokenStore } from '@molaro/client/connection/session';
 import {
   ACCESSIBLE,
   getGenericPassword,
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
-import type { Keychain } from './deviceServices';
 
 const service = 'ro.molaro.app.session';
 
-export const keychain: Keychain = {
+export const keychain: TokenStore = {
   async read() {
     const entry = await getGenericPassword({ service });
     return entry ? entry.password : null;

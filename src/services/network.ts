@@ -5,8 +5,5 @@ export function createNetwork(): Network {
   // NetInfo would otherwise poll a Google address. Only our own API's reachability matters.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
-  return {
-    subscribe: listener =>
-      NetInfo.addEventListener(state => listener(state.isConnected ?? true)),
-  };
+  return { subscribe: onChange => NetInfo.addEventListener(onChange) };
 }

@@ -5,7 +5,7 @@ import { PickerSheet } from '../../../src/services/dateTimePicker/PickerSheet';
 import type { DateTimePickerProps } from '../../../src/services/deviceServices';
 
 export function HtmlDateTimePicker(props: DateTimePickerProps) {
-  const { mode, value, timeZoneName, minimumDate, maximumDate } = props;
+  const { mode, value, timeZoneName } = props;
   const [draft, setDraft] = useState({
     date: clinicDateOf(value, timeZoneName),
     time: clinicTimeOf(value, timeZoneName),
@@ -23,8 +23,6 @@ export function HtmlDateTimePicker(props: DateTimePickerProps) {
       <input
         type={mode}
         defaultValue={draft[mode]}
-        min={minimumDate && clinicDateOf(minimumDate, timeZoneName)}
-        max={maximumDate && clinicDateOf(maximumDate, timeZoneName)}
         required
         onChange={({ target }) => {
           if (target.validity.valid) {

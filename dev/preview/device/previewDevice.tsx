@@ -40,13 +40,12 @@ export function createPreviewDevice(options: {
   };
 }
 
-function subscribeToNetwork(listener: (connected: boolean) => void) {
-  const report = () => listener(navigator.onLine);
-  window.addEventListener('online', report);
-  window.addEventListener('offline', report);
+function subscribeToNetwork(onChange: () => void) {
+  window.addEventListener('online', onChange);
+  window.addEventListener('offline', onChange);
   return () => {
-    window.removeEventListener('online', report);
-    window.removeEventListener('offline', report);
+    window.removeEventListener('online', onChange);
+    window.removeEventListener('offline', onChange);
   };
 }
 

@@ -14,8 +14,6 @@ export function AndroidDateTimePicker(props: DateTimePickerProps) {
       mode,
       value: props.value,
       timeZoneName: props.timeZoneName,
-      minimumDate: props.minimumDate,
-      maximumDate: props.maximumDate,
       minuteInterval: props.minuteInterval,
       is24Hour: true,
       firstDayOfWeek: MONDAY,

@@ -14,8 +14,6 @@ export function IosDateTimePicker(props: DateTimePickerProps) {
         display={props.mode === 'date' ? 'inline' : 'spinner'}
         value={draft}
         timeZoneName={props.timeZoneName}
-        minimumDate={props.minimumDate}
-        maximumDate={props.maximumDate}
         minuteInterval={props.minuteInterval}
         // iOS takes the 24-hour clock and the week's first day from the locale.
         locale={props.language === 'en' ? 'en-GB' : props.language}

@@ -25,6 +25,8 @@ const appStateListeners = new Set();
 beforeAll(async () => {
   // React records a stack for every element, and Jest asks for a hundred frames of each.
   Error.stackTraceLimit = 3;
+  // React also times every component, and the preset's mock of this clock would record each call.
+  performance.now = Date.now;
   Dimensions.set({ window: PHONE, screen: PHONE });
   world = await startRemoteWorld();
 });
@@ -108,12 +110,12 @@ export async function startApp({ as: person, locale = 'en-GB' } = {}) {
     setTime: world.setTime,
     async goOffline() {
       link.cut();
-      device.network.setConnected(false);
+      device.network.reportChange();
       await see('Offline');
     },
     async goOnline() {
       link.restore();
-      device.network.setConnected(true);
+      device.network.reportChange();
       await gone('Offline');
     },
     /** Keeps only what is in the phone's storage and keychain. */

@@ -2,7 +2,6 @@ import type { Push } from '@molaro/core/api/socketEvents';
 import type { Coordinates } from '@molaro/core/distance';
 import type { Clock } from '@molaro/core/time';
 import type {
-  ChannelNames,
   DeviceServices,
   LocationResult,
 } from '../../../src/services/deviceServices';
@@ -14,8 +13,6 @@ interface Options {
   clock: Clock;
   language?: string;
 }
-
-export type FakeDevice = ReturnType<typeof createFakeDevice>;
 
 /** A phone in memory. Render a second `<App>` with the same one to restart the app. */
 export function createFakeDevice({ apiUrl, clock, language = 'en' }: Options) {
@@ -61,17 +58,17 @@ function createFakeKeychain() {
 }
 
 function createFakeNetwork() {
-  const listeners = new Set<(connected: boolean) => void>();
+  const listeners = new Set<() => void>();
   return {
-    subscribe(listener: (connected: boolean) => void) {
+    subscribe(listener: () => void) {
       listeners.add(listener);
       return () => {
         listeners.delete(listener);
       };
     },
-    /** Changes only what the radio says: the API stays as reachable as it was. */
-    setConnected(connected: boolean) {
-      listeners.forEach(listener => listener(connected));
+    /** The API stays as reachable as it was. */
+    reportChange() {
+      listeners.forEach(listener => listener());
     },
   };
 }
@@ -79,10 +76,8 @@ function createFakeNetwork() {
 function createFakeLocation() {
   let result: LocationResult = { status: 'unavailable' };
   const location = {
-    timesAsked: 0,
     timesSettingsOpened: 0,
     async locate() {
-      location.timesAsked += 1;
       return result;
     },
     async openSettings() {
@@ -103,7 +98,6 @@ function createFakeNotifications() {
   const notifications = {
     /** The prompt is answered with yes, unless a test sets `denied` first. */
     permission: 'notAsked' as 'notAsked' | 'granted' | 'denied',
-    channelNames: undefined as ChannelNames | undefined,
     displayed: [] as Push[],
     hasPermission: async () => notifications.permission === 'granted',
     async requestPermission() {
@@ -112,9 +106,7 @@ function createFakeNotifications() {
       }
       return notifications.permission === 'granted';
     },
-    async createChannels(names: ChannelNames) {
-      notifications.channelNames = names;
-    },
+    async createChannels() {},
     async display(push: Push) {
       if (notifications.permission === 'granted') {
         notifications.displayed.push(push);
