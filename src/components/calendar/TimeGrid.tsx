@@ -19,6 +19,7 @@ import {
 import { sizes, spacing } from '../../styles/measures';
 import { TIGHT_FONT_SCALE } from '../../styles/typography';
 import { AppText } from '../common/AppText';
+import { EmptyGridHint } from './EmptyGridHint';
 import { EntryTile } from './EntryTile';
 import { FLOATING_BUTTONS_ROOM } from './FloatingButtons';
 import { GridBackground } from './GridBackground';
@@ -64,6 +65,7 @@ export function TimeGrid({
     minuteHeight: (SLOT_HEIGHT * scale) / Math.min(schedule.slotMinutes, 30),
     dayWidth: daysWidth / dates.length,
   };
+  const tiles = tilesOf(entries, grid);
 
   const scrollToFocus = useEffectEvent(() => {
     const wanted = focus.time
@@ -84,40 +86,44 @@ export function TimeGrid({
   );
 
   return (
-    <ScrollView ref={scroller} {...scrollProps}>
-      <View style={styles.days}>
-        <GridBackground grid={grid} onEmptyTime={onEmptyTime} />
-        <HourLines grid={grid} />
-        <View
-          style={styles.entries}
-          onLayout={({ nativeEvent }) =>
-            setDaysWidth(nativeEvent.layout.width || daysWidth)
-          }
-        >
-          {tilesOf(entries, grid).map(tile => (
-            <EntryTile
-              key={`${tile.entry.id} ${tile.day}`}
-              tile={tile}
-              edgeScroll={edgeScroll}
-              grid={grid}
-              onOpen={onOpen}
-              onDrop={onDrop}
-            />
-          ))}
-          <NowLine grid={grid} />
+    <View style={styles.fill}>
+      <ScrollView ref={scroller} {...scrollProps}>
+        <View style={styles.days}>
+          <GridBackground grid={grid} onEmptyTime={onEmptyTime} />
+          <HourLines grid={grid} />
+          <View
+            style={styles.entries}
+            onLayout={({ nativeEvent }) =>
+              setDaysWidth(nativeEvent.layout.width || daysWidth)
+            }
+          >
+            {tiles.map(tile => (
+              <EntryTile
+                key={`${tile.entry.id} ${tile.day}`}
+                tile={tile}
+                edgeScroll={edgeScroll}
+                grid={grid}
+                onOpen={onOpen}
+                onDrop={onDrop}
+              />
+            ))}
+            <NowLine grid={grid} />
+          </View>
         </View>
-      </View>
-      <View style={styles.footer}>
-        {dates.length > 1 && <StatusLegend entries={entries} />}
-        <AppText variant="caption" colour="secondary" centred>
-          {t('calendar.dragHint')}
-        </AppText>
-      </View>
-    </ScrollView>
+        <View style={styles.footer}>
+          {dates.length > 1 && <StatusLegend entries={entries} />}
+          <AppText variant="caption" colour="secondary" centred>
+            {t('calendar.dragHint')}
+          </AppText>
+        </View>
+      </ScrollView>
+      {tiles.length === 0 && <EmptyGridHint />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   days: { flexDirection: 'row', paddingLeft: AXIS_WIDTH },
   entries: {
     position: 'absolute',

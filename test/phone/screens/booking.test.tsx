@@ -1,38 +1,28 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { ok } from '../../support/http';
-import { codeSentTo, signUpDentist, signUpPatient } from '../../support/people';
+import { signUpDentist, signUpPatient } from '../../support/people';
 import { at } from '../../support/times';
 import { requestVisit, walkInVisit } from '../../support/visits';
 import { startApp, world } from '../support/app';
-import { gone, press, see, textsLike, type } from '../support/user';
+import {
+  appointmentsOf,
+  chooseToday,
+  MONDAY_MORNINGS,
+  openCalendar,
+  sendRequest,
+} from '../support/bookingSteps';
+import { press, see, type } from '../support/user';
 
 const REASON = 'Reason (optional)';
-const MONDAY_MORNINGS = [{ weekday: 1, start: '09:00', end: '12:00' }];
-const A_TIME = /^\d\d:\d\d$/;
 
-let dentist;
-let patient;
+let dentist, patient;
 
 beforeEach(async () => {
-  dentist = await signUpDentist(world, { workingHours: MONDAY_MORNINGS });
-  patient = await signUpPatient(world);
+  [dentist, patient] = await Promise.all([
+    signUpDentist(world, { workingHours: MONDAY_MORNINGS }),
+    signUpPatient(world),
+  ]);
 });
-
-const chooseToday = time => press(`Today, 25 Jan, ${time}`);
-
-async function openCalendar() {
-  await press('Dr. Ioana Mureșan');
-  await press('View calendar');
-}
-
-async function sendRequest() {
-  await press('Send request');
-  await see('Requested');
-}
-
-async function dentistsAppointments() {
-  return (await ok(dentist.get('/appointments'))).items;
-}
 
 describe('acceptance checks', () => {
   test('Double booking', async () => {
@@ -45,55 +35,9 @@ describe('acceptance checks', () => {
     await press('Send request');
 
     await see('Slot no longer available');
-    expect(await dentistsAppointments()).toMatchObject([
+    expect(await appointmentsOf(dentist)).toMatchObject([
       { patientId: rival.id },
     ]);
-  });
-});
-
-describe('the calendar', () => {
-  test('the next week opens on its first free day, without the times that are taken', async () => {
-    await walkInVisit(dentist, '2027-02-01 09:30');
-    await startApp({ as: patient });
-    await openCalendar();
-
-    await press('Next week');
-
-    await screen.findByLabelText('Mon, 1 Feb, 09:00');
-    expect(textsLike(A_TIME)).toEqual([
-      '09:00',
-      '10:00',
-      '10:30',
-      '11:00',
-      '11:30',
-    ]);
-  });
-
-  test('a day without free times leads to the next one that has some', async () => {
-    await ok(
-      dentist.post('/blocks', {
-        startAt: at('2027-01-25 09:00'),
-        endAt: at('2027-03-07 09:00'),
-      }),
-    );
-    await startApp({ as: patient });
-    await openCalendar();
-
-    await press('Next free day: Mon, 8 Mar');
-
-    await screen.findByLabelText('Mon, 8 Mar, 09:00');
-  });
-
-  test('a time taken while the app was in the background is gone on return', async () => {
-    const app = await startApp({ as: patient });
-    await openCalendar();
-    await see('11:00');
-    app.setAppState('background');
-    await walkInVisit(dentist, '2027-01-25 11:00');
-
-    app.setAppState('active');
-
-    await gone('11:00');
   });
 });
 
@@ -119,7 +63,7 @@ describe('the request', () => {
     await chooseToday('11:00');
     await sendRequest();
 
-    expect((await dentistsAppointments()).at(-1)).toMatchObject({
+    expect((await appointmentsOf(dentist)).at(-1)).toMatchObject({
       startAt: at('2027-01-25 11:00'),
       reason: 'Toothache',
     });
@@ -131,14 +75,14 @@ describe('the request', () => {
     app.link.loseReplies();
     await press('Send request');
     await waitFor(async () =>
-      expect(await dentistsAppointments()).toHaveLength(1),
+      expect(await appointmentsOf(dentist)).toHaveLength(1),
     );
     await app.goOffline();
     await app.goOnline();
 
     await sendRequest();
 
-    expect(await dentistsAppointments()).toHaveLength(1);
+    expect(await appointmentsOf(dentist)).toHaveLength(1);
   });
 
   test('a fourth waiting request is refused in plain words', async () => {
@@ -170,18 +114,25 @@ describe('the request', () => {
     expect(screen.getByRole('button', { name: 'Send request' })).toBeDisabled();
   });
 
-  test('going back keeps a typed reason unless the patient discards it', async () => {
-    await startApp({ as: patient });
-    await chooseToday('10:00');
-    await type(REASON, 'Toothache');
+  describe('going back from a typed reason', () => {
+    beforeEach(async () => {
+      await startApp({ as: patient });
+      await chooseToday('10:00');
+      await type(REASON, 'Toothache');
+      await press('Back');
+    });
 
-    await press('Back');
-    await press('Keep editing');
-    expect(screen.getByLabelText(REASON)).toHaveDisplayValue('Toothache');
+    test('the patient can keep it', async () => {
+      await press('Keep editing');
 
-    await press('Back');
-    await press('Discard');
-    await see('Find a dentist');
+      expect(screen.getByLabelText(REASON)).toHaveDisplayValue('Toothache');
+    });
+
+    test('the patient can discard it', async () => {
+      await press('Discard');
+
+      await see('Find a dentist');
+    });
   });
 
   test('it can be for a family member', async () => {
@@ -194,115 +145,8 @@ describe('the request', () => {
     await press('Ilinca Toma');
     await sendRequest();
 
-    expect(await dentistsAppointments()).toMatchObject([
+    expect(await appointmentsOf(dentist)).toMatchObject([
       { familyMemberId: child.id },
     ]);
-  });
-});
-
-describe('visit types', () => {
-  beforeEach(async () => {
-    await ok(
-      dentist.post('/visit-types', {
-        name: 'Root canal',
-        minutes: 90,
-        price: 500,
-      }),
-    );
-    await walkInVisit(dentist, '2027-01-25 09:30');
-    await startApp({ as: patient });
-  });
-
-  async function pickRootCanal() {
-    await press('Standard visit');
-    await press('Root canal');
-  }
-
-  test('the calendar offers only the starts at which the whole visit fits', async () => {
-    await openCalendar();
-
-    await pickRootCanal();
-
-    await see('10:00');
-    expect(textsLike(A_TIME)).toEqual(['10:00', '10:30']);
-  });
-
-  test('the appointment gets the type’s length and price', async () => {
-    await chooseToday('10:00');
-
-    await pickRootCanal();
-    await sendRequest();
-
-    await see('10:00 – 11:30');
-    await see('Root canal · 500 lei');
-  });
-
-  test('the form says when a type doesn’t fit the chosen time', async () => {
-    await chooseToday('09:00');
-
-    await pickRootCanal();
-
-    await see('This type of visit doesn’t fit at this time.');
-  });
-});
-
-describe('a visitor', () => {
-  beforeEach(async () => {
-    await startApp();
-    await press('Browse dentists');
-  });
-
-  async function signInByCode(email) {
-    await press('Email code');
-    await type('Email', email);
-    await press('Send code');
-    await see('Check your email');
-    await type('Code', await codeSentTo(world, email));
-    await press('Confirm');
-  }
-
-  test('signing in leads back to the chosen slot', async () => {
-    await openCalendar();
-    await press('Next week');
-    await press('Mon, 1 Feb, 11:00');
-
-    await signInByCode(patient.email);
-    await sendRequest();
-
-    expect(await dentistsAppointments()).toMatchObject([
-      { patientId: patient.id, startAt: at('2027-02-01 11:00') },
-    ]);
-  });
-
-  test('signing up leads back to the chosen slot', async () => {
-    await chooseToday('10:00');
-
-    await signInByCode('new@example.com');
-    await press('I’m a patient');
-    await type('Full name', 'Sorina Lazăr');
-    await press('Save');
-
-    await see('Request a visit');
-    await see('10:00 – 10:30');
-  });
-
-  test('signing in leads back to the chosen chat', async () => {
-    await press('Dr. Ioana Mureșan');
-    await press('Message');
-
-    await signInByCode(patient.email);
-
-    await screen.findByPlaceholderText('Write a message');
-  });
-
-  test('a slot that they backed away from is forgotten', async () => {
-    await chooseToday('10:00');
-    await press('Back');
-    await press('Appointments');
-    await press('Sign in');
-
-    await signInByCode(patient.email);
-
-    await see('No appointments yet');
   });
 });

@@ -1,6 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
-import { ok } from '../../support/http';
 import { signUpDentist, signUpPatient } from '../../support/people';
 import { startApp, world } from '../support/app';
 import { UnavailableMapView } from '../support/fakeDeviceViews';
@@ -150,95 +148,6 @@ describe('the map', () => {
     await press('Map');
 
     await press('Show the list');
-
-    await see('Dr. Ioana Mureșan');
-  });
-});
-
-describe('a dentist’s page', () => {
-  test('it lists the visit types with their prices', async () => {
-    const dentist = await signUpDentist(world);
-    await ok(
-      dentist.post('/visit-types', {
-        name: 'Scaling',
-        minutes: 60,
-        price: 300,
-      }),
-    );
-    await startAsPatient();
-
-    await press('Dr. Ioana Mureșan');
-
-    await see('Scaling');
-    await see('300 lei');
-  });
-
-  test('the phone number opens the dialler', async () => {
-    await signUpDentist(world, { phone: '+40264123456' });
-    await startAsPatient();
-    await press('Dr. Ioana Mureșan');
-    Linking.openURL.mockResolvedValueOnce();
-
-    await press('Call');
-
-    expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+40264123456');
-  });
-
-  test('the address opens the phone’s own maps app', async () => {
-    await signUpDentist(world, { clinicName: 'Orto & Co', ...HOME });
-    await startAsPatient();
-    await press('Dr. Ioana Mureșan');
-    Linking.openURL.mockResolvedValueOnce();
-
-    await press('Open in maps');
-
-    const links = {
-      ios: 'maps://?ll=46.77,23.6&q=Orto%20%26%20Co',
-      android: 'geo:46.77,23.6?q=46.77,23.6(Orto%20%26%20Co)',
-    };
-    expect(Linking.openURL).toHaveBeenLastCalledWith(links[Platform.OS]);
-  });
-
-  test('a phone that can’t make calls says so', async () => {
-    await signUpDentist(world);
-    await startAsPatient();
-    await press('Dr. Ioana Mureșan');
-    Linking.openURL.mockRejectedValueOnce(new Error('No dialler'));
-
-    await press('Call');
-
-    await see('This phone has no app that can open it.');
-  });
-});
-
-describe('a screen that crashes', () => {
-  const crash = new Error('The map broke');
-
-  async function crashOnTheMap(patient) {
-    await signUpDentist(world);
-    const { device } = await startApp({ as: patient });
-    device.MapView = () => {
-      throw crash;
-    };
-    // React logs what an error boundary catches.
-    console.error.mockImplementation(() => {});
-    await press('Map');
-    await see('Something went wrong');
-    return device;
-  }
-
-  test('it is reported under the user’s id', async () => {
-    const patient = await signUpPatient(world);
-
-    const { crashReports } = await crashOnTheMap(patient);
-
-    expect(crashReports).toMatchObject({ userId: patient.id, errors: [crash] });
-  });
-
-  test('it offers a way back', async () => {
-    await crashOnTheMap(await signUpPatient(world));
-
-    await press('Back to the start');
 
     await see('Dr. Ioana Mureșan');
   });

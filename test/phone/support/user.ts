@@ -44,6 +44,14 @@ export function type(label, text) {
   );
 }
 
+export function switchOn(label) {
+  return whenFound(
+    label,
+    () => screen.queryAllByLabelText(label),
+    switches => void fireEvent(switches.at(-1), 'valueChange', true),
+  );
+}
+
 export function see(text) {
   return whenFound(text, () => screen.queryAllByText(text));
 }
