@@ -1,7 +1,7 @@
 import type { Announcements } from '@molaro/core/api/socketEvents';
 import type { Context } from './context';
 import type { Database } from './db/database';
-import { announce } from './realtime/sockets';
+import { announce, type Announcement } from './realtime/announcements';
 
 /** One transaction, at one time. */
 export interface Change {
@@ -19,15 +19,19 @@ export async function makeChange<Result>(
   { database, clock, sockets }: Context,
   work: (change: Change) => Promise<Result>,
 ): Promise<Result> {
-  const announcements: (() => void)[] = [];
+  const announcements: Announcement[] = [];
   const result = await database.transaction().execute(transaction =>
     work({
       database: transaction,
       now: clock.now(),
       announce: (userIds, name, payload) =>
-        announcements.push(() => announce(sockets, userIds, name, payload)),
+        announcements.push({
+          userIds: userIds.filter(userId => userId !== null),
+          name,
+          payload,
+        }),
     }),
   );
-  announcements.forEach(send => send());
+  announce(sockets, announcements);
   return result;
 }

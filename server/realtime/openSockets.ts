@@ -3,6 +3,7 @@ import type { PoolClient } from 'pg';
 import type { Logger } from 'pino';
 import { Server } from 'socket.io';
 import { createPool } from '../db/database';
+import { hearOtherProcesses } from './announcements';
 import type { Sockets } from './sockets';
 
 const MAX_FRAME_BYTES = 64 * 1024;
@@ -26,6 +27,8 @@ export function openSockets(databaseUrl: string, logger: Logger) {
         logger.warn({ error }, 'An event did not reach other processes'),
     }),
   });
+
+  hearOtherProcesses(sockets);
 
   // The adapter replaces a lost listening connection without giving it back, which would
   // drain the pool. And clients missed events meanwhile: connecting again makes them refetch.
