@@ -6,38 +6,44 @@ import type { Party } from '../accounts/caller';
 import { lockAccount } from '../accounts/users';
 import { makeChange } from '../change';
 import type { Context } from '../context';
-import type { Database } from '../db/database';
-import { loadAppointment } from './appointmentView';
+import { loadAppointment, selectAppointments } from './appointmentView';
 import { bookAsDentist } from './bookAsDentist';
 import { requestAsPatient } from './requestAsPatient';
 
 /** A repeat with the same key gets the first appointment back. */
-export function createAppointment(
+export async function createAppointment(
   context: Context,
   creator: Party,
   body: NewAppointmentBody,
   key?: string,
 ): Promise<Appointment> {
-  return makeChange(context, async change => {
-    // One user's attempts take turns, which holds both the key and the limit on pending requests.
-    const account = await lockAccount(change.database, creator.id);
-    const idempotencyKey = key && `${creator.id} ${key}`;
-    const create =
-      creator.role === 'patient' ? requestAsPatient : bookAsDentist;
-
-    const { id } =
-      (await findByKey(change.database, idempotencyKey)) ??
-      (await create(change, account, body, idempotencyKey));
-    return loadAppointment(change.database, creator, id);
-  });
+  const idempotencyKey = key && `${creator.id} ${key}`;
+  const create = creator.role === 'patient' ? requestAsPatient : bookAsDentist;
+  try {
+    return await makeChange(context, async change => {
+      // One user's attempts take turns, which holds the limit on pending requests.
+      const account = await lockAccount(change.database, creator.id);
+      const { id } = await create(change, account, body, idempotencyKey);
+      return loadAppointment(change.database, creator, id);
+    });
+  } catch (error) {
+    // A repeat always fails: if no rule refuses it, the unique index on the key does.
+    const first =
+      idempotencyKey && (await findByKey(context, creator, idempotencyKey));
+    if (first) {
+      return first;
+    }
+    throw error;
+  }
 }
 
-async function findByKey(database: Database, idempotencyKey?: string) {
-  return idempotencyKey
-    ? database
-        .selectFrom('appointments')
-        .select('id')
-        .where('idempotencyKey', '=', idempotencyKey)
-        .executeTakeFirst()
-    : undefined;
+async function findByKey(
+  { database }: Context,
+  creator: Party,
+  idempotencyKey: string,
+) {
+  const row = await selectAppointments(database, creator)
+    .where('idempotencyKey', '=', idempotencyKey)
+    .executeTakeFirst();
+  return row?.appointment;
 }
