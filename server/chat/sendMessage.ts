@@ -1,6 +1,4 @@
 import type { Message, OutgoingMessage } from '@molaro/core/api/chat';
-import { addMilliseconds, MINUTE } from '@molaro/core/time';
-import { sql } from 'kysely';
 import type { Party } from '../accounts/caller';
 import { lockAccount } from '../accounts/users';
 import { makeChange, type Change } from '../change';
@@ -8,6 +6,7 @@ import type { Context } from '../context';
 import { queueNotice } from '../notifications/queueNotice';
 import { addRecords, loadRecord } from '../patients/records';
 import { badField, Refusal } from '../Refusal';
+import { appendMessage } from './appendMessage';
 import { lockThread, toMessage, type Thread } from './conversationView';
 
 const MAX_MESSAGES_A_MINUTE = 300;
@@ -19,21 +18,12 @@ export function sendMessage(
   outgoing: OutgoingMessage,
 ): Promise<Message> {
   return makeChange(context, async change => {
-    const { database, now } = change;
-    const thread = await lockThread(database, sender, outgoing.conversationId);
-
-    const inserted = await database
-      .insertInto('messages')
-      .values({
-        ...outgoing,
-        senderId: sender.id,
-        sequence: thread.lastSequence + 1,
-        sentAt: now,
-      })
-      .onConflict(conflict => conflict.columns(['senderId', 'id']).doNothing())
-      .returningAll()
-      .returning(recentMessageCount(sender, now))
-      .executeTakeFirst();
+    const thread = await lockThread(
+      change.database,
+      sender,
+      outgoing.conversationId,
+    );
+    const inserted = await appendMessage(change, thread, sender, outgoing);
     if (!inserted) {
       return loadRepeated(change, thread, sender, outgoing.id);
     }
@@ -50,13 +40,6 @@ export function sendMessage(
     await tellRecipient(change, thread, sender, message);
     return message;
   });
-}
-
-function recentMessageCount(sender: Party, now: Date) {
-  return sql<number>`(
-    select count(*)::integer from messages as recent
-    where recent.sender_id = ${sender.id} and recent.sent_at > ${addMilliseconds(now, -MINUTE)}
-  )`.as('recentCount');
 }
 
 async function loadRepeated(
@@ -110,23 +93,10 @@ async function tellRecipient(
   message: Message,
 ): Promise<void> {
   const { id: conversationId, dentistId, patientId } = thread;
-  const isToDentist = sender.role === 'patient';
-  const unread = isToDentist
-    ? { unreadDentist: thread.unreadDentist + 1 }
-    : { unreadPatient: thread.unreadPatient + 1 };
 
-  await change.database
-    .updateTable('conversations')
-    .set({
-      ...unread,
-      lastSequence: message.sequence,
-      lastMessageAt: change.now,
-    })
-    .where('id', '=', conversationId)
-    .execute();
   change.announce([dentistId, patientId], 'message:new', message);
   await queueNotice(change, {
-    userId: isToDentist ? dentistId : patientId,
+    userId: sender.role === 'patient' ? dentistId : patientId,
     dentistId,
     recordId: patientId,
     conversationId,
