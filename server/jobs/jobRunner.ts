@@ -15,6 +15,8 @@ import { recurringJobs } from './recurringJobs';
 const CONCURRENT_JOBS = 8;
 /** Ahead of deliveries, so that a backlog of those delays no reminder. */
 const RECURRING_PRIORITY = -1;
+/** Finished jobs leave the queue in batches. One that runs again after a crash finds its work done. */
+const COMPLETION_DELAY = 100;
 
 /** Jobs have their own connections, so that a sender that hangs can't starve the API of them. */
 export function createJobRunner(apiContext: Context, databaseUrl: string) {
@@ -44,6 +46,7 @@ export function createJobRunner(apiContext: Context, databaseUrl: string) {
       runner = await run({
         ...options,
         concurrency: CONCURRENT_JOBS,
+        preset: { worker: { completeJobBatchDelay: COMPLETION_DELAY } },
         parsedCronItems: parseCronItems(schedules),
       });
       for (const name of Object.keys(recurringJobs)) {

@@ -1,68 +1,46 @@
+import { sql } from 'kysely';
 import type { Context } from '../context';
 import { wordings } from '../wording/wordings';
 import { linkOf } from './link';
 import type { Log } from './logView';
 import { wordsOf } from './wordsOf';
 
-type Send = () => Promise<void>;
+/**
+ * A column for a query on `notificationLogs`: where the row goes now. Since it was queued, its
+ * device may have been signed out or passed to someone else.
+ */
+export const currentAddress = sql<string | null>`case channel
+  when 'sms' then phone
+  when 'push' then (
+    select token from device_tokens join users on users.id = device_tokens.user_id
+    where device_tokens.id = device_token_id and users.id = notification_logs.user_id and push_enabled
+  )
+  when 'email' then (select email from users where id = notification_logs.user_id)
+end`.as('address');
 
-/** How to send this log row, or undefined when its device or address is gone. */
-export async function prepareSend(
+export function sendTo(
   context: Context,
+  address: string,
   log: Log,
-): Promise<Send | undefined> {
-  const { phone } = log;
+): Promise<void> {
+  const { title, body } = wordsOf(log);
   if (log.channel === 'sms') {
-    return phone
-      ? () => context.smsSender.send(phone, wordsOf(log).body)
-      : undefined;
+    return context.smsSender.send(address, body);
   }
-  return log.channel === 'push'
-    ? preparePush(context, log)
-    : prepareEmail(context, log);
+  if (log.channel === 'push') {
+    const data = { ...linkOf(log), notificationId: log.entryId ?? undefined };
+    return context.pushSender.send(address, title, body, data);
+  }
+  return context.mailer.send({
+    to: address,
+    subject: `Molaro: ${title}`,
+    text: `${body}\n\n${whereToLook(context, log)}`,
+  });
 }
 
-async function preparePush(
-  { database, pushSender }: Context,
-  log: Log,
-): Promise<Send | undefined> {
-  // The device may have been signed out, or passed to someone else, since this was queued.
-  const device = await database
-    .selectFrom('deviceTokens')
-    .innerJoin('users', 'users.id', 'deviceTokens.userId')
-    .select('token')
-    .where('deviceTokens.id', '=', log.deviceTokenId)
-    .where('userId', '=', log.userId)
-    .where('pushEnabled', '=', true)
-    .executeTakeFirst();
-  const { title, body } = wordsOf(log);
-  const data = { ...linkOf(log), notificationId: log.entryId ?? undefined };
-  return device && (() => pushSender.send(device.token, title, body, data));
-}
-
-async function prepareEmail(
-  { database, mailer, settings }: Context,
-  log: Log,
-): Promise<Send | undefined> {
-  const { email } = await database
-    .selectFrom('users')
-    .select('email')
-    .where('id', '=', log.userId)
-    .executeTakeFirstOrThrow();
+function whereToLook({ settings }: Context, log: Log): string {
   const wording = wordings[log.language];
-  const { title, body } = wordsOf(log);
-  const whereToLook =
-    log.userId === log.dentistId
-      ? wording.openTheWeb(
-          new URL('/app/notifications', settings.publicUrl).href,
-        )
-      : wording.openTheApp;
-  return email
-    ? () =>
-        mailer.send({
-          to: email,
-          subject: `Molaro: ${title}`,
-          text: `${body}\n\n${whereToLook}`,
-        })
-    : undefined;
+  return log.userId === log.dentistId
+    ? wording.openTheWeb(new URL('/app/notifications', settings.publicUrl).href)
+    : wording.openTheApp;
 }

@@ -6,7 +6,7 @@ import type { Database } from '../db/database';
 import { whileLocked } from '../db/locks';
 import type { Tables } from '../db/tables';
 import { withTimeout } from '../senders/withTimeout';
-import { prepareSend } from './channels';
+import { currentAddress, sendTo } from './channels';
 import { selectLogs, type Log } from './logView';
 import { isOvertaken } from './overtaken';
 import { isOverSmsCap } from './smsCaps';
@@ -25,31 +25,36 @@ export async function deliver(
   context: Context,
   { logId, channel, appointmentId, attempt }: z.output<typeof deliveryPayload>,
 ): Promise<void> {
+  const sequence = sql`(select sequence from notification_logs where id = ${logId})`;
+  const isDue = sql<boolean>`(
+    (notification_logs.id = ${logId} and attempts < ${attempt})
+    or (appointment_id = ${appointmentId} and channel = ${channel} and sequence < ${sequence} and attempts = 0)
+  )`;
+
+  async function sendDue(database: Database) {
+    const due = await selectLogs(database)
+      .select(currentAddress)
+      .where('status', '=', 'queued')
+      .where(isDue)
+      .orderBy('sequence')
+      .execute();
+    for (const { address, ...log } of due) {
+      await attemptDelivery({ ...context, database }, address, log);
+    }
+  }
+
   // An appointment's notices leave one at a time, oldest first, whichever job happens to run
   // first. So "confirmed" never arrives after "cancelled".
-  const sequence = sql`(select sequence from notification_logs where id = ${logId})`;
-  await whileLocked(
-    context.database,
-    `${channel} ${appointmentId ?? logId}`,
-    async database => {
-      const due = await selectLogs(database)
-        .where('status', '=', 'queued')
-        .where(
-          sql<boolean>`(
-        (notification_logs.id = ${logId} and attempts < ${attempt})
-        or (appointment_id = ${appointmentId} and channel = ${channel} and sequence < ${sequence} and attempts = 0)
-      )`,
-        )
-        .orderBy('sequence')
-        .execute();
-      for (const log of due) {
-        await attemptDelivery({ ...context, database }, log);
-      }
-    },
-  );
+  await (appointmentId
+    ? whileLocked(context.database, `${channel} ${appointmentId}`, sendDue)
+    : sendDue(context.database));
 }
 
-async function attemptDelivery(context: Context, log: Log): Promise<void> {
+async function attemptDelivery(
+  context: Context,
+  address: string | null,
+  log: Log,
+): Promise<void> {
   const { database, settings, logger } = context;
   if (await isOvertaken(context, log)) {
     return log.channel === 'email'
@@ -59,14 +64,13 @@ async function attemptDelivery(context: Context, log: Log): Promise<void> {
   if (await isOverSmsCap(database, log)) {
     return settle(database, log, { status: 'failed', failure: 'capped' });
   }
-  const send = await prepareSend(context, log);
-  if (!send) {
+  if (!address) {
     return settle(database, log, { status: 'failed', failure: 'no_recipient' });
   }
 
   const attempts = log.attempts + 1;
   try {
-    await withTimeout(send(), settings.sendTimeout);
+    await withTimeout(sendTo(context, address, log), settings.sendTimeout);
   } catch (error) {
     logger.warn(
       { error, channel: log.channel, logId: log.id, attempts },
