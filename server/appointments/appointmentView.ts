@@ -9,7 +9,8 @@ import { notFound } from '../Refusal';
 
 // PostgreSQL builds the reply: a busy week then costs this process half of what mapping rows does.
 
-const dentistJson = sql`(
+/** Naming the dentist, where it is the viewer, has this built once rather than for each row. */
+const dentistJson = (viewer: Party) => sql`(
   select json_build_object(
     'displayName', case when deleted_at is null then display_name else ${sql.lit(DELETED_USER_NAME)} end,
     'deleted', deleted_at is not null,
@@ -17,7 +18,8 @@ const dentistJson = sql`(
     'address', address,
     'phone', phone,
     'offersEarlierTimes', offers_earlier_times
-  ) from users where users.id = appointments.dentist_id
+  ) from users join dentist_profiles on user_id = users.id
+  where users.id = ${viewer.role === 'dentist' ? viewer.id : sql`appointments.dentist_id`}
 )`;
 
 const appointmentJson = (viewer: Party) => sql<Appointment>`(
@@ -47,7 +49,7 @@ const appointmentJson = (viewer: Party) => sql<Appointment>`(
     'moveRequestId', ${moveRequestId},
     'replacedById', replaced_by_id,
     'wantsEarlier', wants_earlier_since is not null,
-    'dentist', ${dentistJson},
+    'dentist', ${dentistJson(viewer)},
     'patient', ${patientJson}
   )
   from patient_records where (dentist_id, id) = (appointments.dentist_id, record_id)

@@ -1,5 +1,6 @@
 import type { Block, BlockBody } from '@molaro/core/api/calendar';
-import { intervalOf, isoTimesOf } from '@molaro/core/intervals';
+import { intervalOf } from '@molaro/core/intervals';
+import { sql } from 'kysely';
 import {
   fetchAppointments,
   selectAppointments,
@@ -7,16 +8,15 @@ import {
 import { isActive } from '../appointments/conditions';
 import { makeChange } from '../change';
 import type { Context } from '../context';
-import type { Row } from '../db/tables';
 import { withdrawOffersDuring } from '../offers/closeOffers';
 import { offerFreedTime } from '../offers/openings';
 import { notFound, Refusal } from '../Refusal';
 import { during } from './busyTimes';
 import { lockCalendar } from './lockCalendar';
 
-export function toBlock(row: Row<'blocks'>): Block {
-  return { ...row, ...isoTimesOf(intervalOf(row)) };
-}
+export const blockJson = sql<Block>`json_build_object(
+  'id', id, 'dentistId', dentist_id, 'startAt', iso(start_at), 'endAt', iso(end_at), 'note', note
+)`.as('block');
 
 export function blockTime(
   context: Context,
@@ -44,7 +44,7 @@ export function blockTime(
       throw new Refusal('slot_taken', { appointments });
     }
 
-    const block = await change.database
+    const { block } = await change.database
       .insertInto('blocks')
       .values({
         dentistId,
@@ -52,11 +52,11 @@ export function blockTime(
         endAt: new Date(time.end),
         note: body.note,
       })
-      .returningAll()
+      .returning(blockJson)
       .executeTakeFirstOrThrow();
     await withdrawOffersDuring(calendar, time);
     change.announce([dentistId], 'calendar:changed', { dentistId });
-    return toBlock(block);
+    return block;
   });
 }
 

@@ -3,49 +3,51 @@ import { dateRangeProblem, type DateRange } from '@molaro/core/api/dateRange';
 import { intervalOfDates } from '@molaro/core/clinicTime';
 import { MAX_CALENDAR_DAYS, MAX_VISIT_MINUTES } from '@molaro/core/limits';
 import { MINUTE } from '@molaro/core/time';
-import {
-  fetchAppointments,
-  selectAppointments,
-} from '../appointments/appointmentView';
+import { sql, type Expression } from 'kysely';
+import { selectAppointments } from '../appointments/appointmentView';
 import type { Context } from '../context';
-import { listHeldTimes } from '../offers/listOffers';
+import { selectHeldTimes } from '../offers/listOffers';
 import { refuseFieldIf } from '../Refusal';
-import { toBlock } from './blocks';
+import { blockJson } from './blocks';
 import { during } from './busyTimes';
 import { loadClinicTimezone } from './clinicTimezone';
 
 export async function loadCalendar(
-  context: Context,
+  { database, clock }: Context,
   dentistId: string,
   range: DateRange,
 ): Promise<Calendar> {
   refuseFieldIf('to', dateRangeProblem(range, MAX_CALENDAR_DAYS));
-  const { database } = context;
-  const days = intervalOfDates(
-    range.from,
-    range.to,
-    await loadClinicTimezone(database, dentistId),
-  );
+  const timezone = await loadClinicTimezone(database, dentistId);
+  const days = intervalOfDates(range.from, range.to, timezone);
   const dentist = { id: dentistId, role: 'dentist' } as const;
+  const now = clock.now();
 
-  const appointments = await fetchAppointments(
-    selectAppointments(database, dentist)
-      .where(during(days))
-      // Nothing that starts earlier can reach these days, and saying so spares reading years of history.
-      .where('startAt', '>=', new Date(days.start - MAX_VISIT_MINUTES * MINUTE))
-      .orderBy('startAt'),
-  );
-  const blocks = await database
+  const appointments = selectAppointments(database, dentist)
+    .where(during(days))
+    // Nothing that starts earlier can reach these days, and saying so spares reading years of history.
+    .where('startAt', '>=', new Date(days.start - MAX_VISIT_MINUTES * MINUTE))
+    .orderBy('startAt');
+  const blocks = database
     .selectFrom('blocks')
-    .selectAll()
+    .select(blockJson)
     .where('dentistId', '=', dentistId)
     .where(during(days))
-    .orderBy('startAt')
-    .execute();
+    .orderBy('startAt');
+  const heldTimes = selectHeldTimes(database, now)
+    .where('dentistId', '=', dentistId)
+    .where(during(days));
 
-  return {
-    appointments,
-    blocks: blocks.map(toBlock),
-    heldTimes: await listHeldTimes(context, dentistId, days),
-  };
+  return database
+    .selectNoFrom([
+      listOf(appointments).as('appointments'),
+      listOf(blocks).as('blocks'),
+      listOf(heldTimes).as('heldTimes'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+/** The values of a query's only column. */
+function listOf<Row>(query: Expression<Row>) {
+  return sql<Row[keyof Row][]>`to_json(array${query})`;
 }

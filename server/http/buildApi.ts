@@ -1,10 +1,7 @@
 import helmet from '@fastify/helmet';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
-import {
-  serializerCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
-import type { ZodType } from 'zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { compile, type ZodType } from 'zod';
 import type { Context } from '../context';
 import { badInput } from '../Refusal';
 import type { Api } from './api';
@@ -35,7 +32,11 @@ export async function buildApi(context: Context): Promise<Api> {
       ? { value: parsed.data }
       : { error: badInput(parsed.error) };
   });
-  api.setSerializerCompiler(serializerCompiler);
+  // A reply holds only what its schema names.
+  api.setSerializerCompiler<ZodType>(({ schema }) => {
+    const replySchema = compile(schema);
+    return reply => JSON.stringify(replySchema.parse(reply));
+  });
   api.setErrorHandler(replyWithError);
   acceptEmptyJsonBodies(api);
 

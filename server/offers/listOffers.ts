@@ -1,8 +1,7 @@
 import type { HeldTime } from '@molaro/core/api/calendar';
 import type { Offer } from '@molaro/core/api/offers';
-import { intervalOf, isoTimesOf, type Interval } from '@molaro/core/intervals';
+import { intervalOf, isoTimesOf } from '@molaro/core/intervals';
 import { sql } from 'kysely';
-import { during } from '../calendar/busyTimes';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import type { Row } from '../db/tables';
@@ -36,21 +35,16 @@ export async function listOffers(
   return rows.map(toOffer);
 }
 
-export async function listHeldTimes(
-  { database, clock }: Context,
-  dentistId: string,
-  days: Interval,
-): Promise<HeldTime[]> {
-  const rows = await selectOpenOffers(database, clock.now())
-    .select(
-      sql<string>`(
-        select full_name from appointments
-        join patient_records on (patient_records.dentist_id, patient_records.id) = (appointments.dentist_id, record_id)
-        where appointments.id = offers.appointment_id
-      )`.as('patientName'),
-    )
-    .where('dentistId', '=', dentistId)
-    .where(during(days))
-    .execute();
-  return rows.map(row => ({ ...toOffer(row), patientName: row.patientName }));
+const heldTimeJson = sql<HeldTime>`json_build_object(
+  'id', id, 'startAt', iso(start_at), 'endAt', iso(end_at), 'expiresAt', iso(expires_at),
+  'patientName', (
+    select full_name from appointments
+    join patient_records on (patient_records.dentist_id, patient_records.id) = (appointments.dentist_id, record_id)
+    where appointments.id = offers.appointment_id
+  )
+)`.as('heldTime');
+
+/** Open offers as the dentist's calendar shows them. */
+export function selectHeldTimes(database: Database, now: Date) {
+  return selectOpenOffers(database, now).clearSelect().select(heldTimeJson);
 }
