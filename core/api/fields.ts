@@ -5,6 +5,7 @@ import {
   MAX_VISIT_MINUTES,
   MIN_VISIT_MINUTES,
 } from '../limits';
+import { withoutInvisibleMarks } from '../text';
 
 // The rules of single fields, shared by the forms and the server.
 
@@ -59,7 +60,9 @@ export const idField = z.guid().toLowerCase();
 
 export const idParams = z.object({ id: idField });
 
-export const nameField = requiredText(MAX_NAME_LENGTH);
+export const nameField = text(MAX_NAME_LENGTH)
+  .overwrite(name => withoutInvisibleMarks(name).trim())
+  .min(1, problem('required'));
 
 export const emailField = z
   .string()

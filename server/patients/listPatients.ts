@@ -6,7 +6,7 @@ import type {
   PatientsQuery,
 } from '@molaro/core/api/patients';
 import { DEFAULT_PAGE_SIZE } from '@molaro/core/limits';
-import { searchWordsOf } from '@molaro/core/text';
+import { searchWordsOf, withoutInvisibleMarks } from '@molaro/core/text';
 import { sql, type InferResult } from 'kysely';
 import * as z from 'zod';
 import type { Context } from '../context';
@@ -59,7 +59,7 @@ function toListedPatient(
 
 /** A number is one word however it is spaced. `0721…` needs no more: `+40721…` contains it. */
 function wordsOf(query: string): string[] {
-  return PHONE_LIKE.test(query)
+  return PHONE_LIKE.test(withoutInvisibleMarks(query))
     ? [query.replace(/\D/g, '').replace(/^00(?=\d{4})/, '')]
     : searchWordsOf(query);
 }
