@@ -16,6 +16,7 @@ export async function blankAccount(
   { database, now }: Change,
   userId: string,
 ): Promise<void> {
+  // In two steps, because each has an index of its own.
   await database
     .deleteFrom('notificationLogs')
     .where('userId', '=', userId)

@@ -60,10 +60,12 @@ async function cancelFutureAppointments(
     .execute();
   for (const { dentistId } of dentists) {
     const calendar = await lockCalendar(change, dentistId);
-    // Latest first, so that a freed time is never offered to a visit that is about to be cancelled.
+    // Confirmed before requested, so that no cancelled move says that its old visit stands. Then
+    // latest first, so that a freed time is never offered to a visit that is about to be cancelled.
     const appointments = await future
       .selectAll()
       .where('dentistId', '=', dentistId)
+      .orderBy('status')
       .orderBy('startAt', 'desc')
       .execute();
     for (const appointment of appointments) {

@@ -42,12 +42,28 @@ async function hasAppointmentChanged(
   log: Log,
   facts: AppointmentFacts,
 ): Promise<boolean> {
-  const { status, startAt } = await database
+  const { status, startAt, standingStartAt } = await database
     .selectFrom('appointments')
-    .select(['status', 'startAt'])
-    .where('id', '=', log.appointmentId)
+    .leftJoin('appointments as old', join =>
+      join
+        .onRef('old.id', '=', 'appointments.replacesId')
+        .on('old.status', '=', 'confirmed'),
+    )
+    .select([
+      'appointments.status',
+      'appointments.startAt',
+      'old.startAt as standingStartAt',
+    ])
+    .where('appointments.id', '=', log.appointmentId)
     .executeTakeFirstOrThrow();
-  return status !== facts.status || startAt.toISOString() !== facts.startAt;
+  const noLongerStands =
+    facts.standingStartAt !== undefined &&
+    facts.standingStartAt !== standingStartAt?.toISOString();
+  return (
+    status !== facts.status ||
+    startAt.toISOString() !== facts.startAt ||
+    noLongerStands
+  );
 }
 
 function findUnreadEntry(database: Database, log: Log) {
