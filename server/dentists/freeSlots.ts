@@ -43,19 +43,15 @@ export async function findNextFreeDay(
   dentistId: string,
   query: SlotsQuery,
 ): Promise<NextFreeDay> {
+  const { from: firstWanted, ...visit } = query;
   const {
     search,
     from: today,
     lastDate,
-  } = await prepareSearch(
-    context,
-    dentistId,
-    { ...query, from: undefined },
-    DAYS_IN_A_LEAP_YEAR + 1,
-  );
+  } = await prepareSearch(context, dentistId, visit, DAYS_IN_A_LEAP_YEAR + 1);
   const date = consecutiveDates(today, daysBetween(today, lastDate) + 1).find(
     candidate =>
-      candidate >= (query.from ?? today) &&
+      candidate >= (firstWanted ?? today) &&
       freeSlotsOn(candidate, search).length > 0,
   );
   return { date: date ?? null };

@@ -4,6 +4,7 @@ import { lockCalendar } from '../calendar/lockCalendar';
 import type { Change } from '../change';
 import { reviewOffersForHours } from '../offers/changedHours';
 import { locateClinic } from './locateClinic';
+import { searchTextOf } from './searchText';
 import { replaceWorkingHours, workingHoursOfProfile } from './workingHours';
 
 /** New hours or a new slot length never touch the appointments that exist. */
@@ -29,12 +30,11 @@ export async function saveDentistProfile(
     .executeTakeFirst();
 
   const { workingHours, ...fields } = body;
+  const location = locateClinic(body, before);
   const profile = {
     ...fields,
-    ...locateClinic(body, before),
-    searchText: foldText(
-      `${body.displayName} ${body.clinicName} ${body.address}`,
-    ),
+    ...location,
+    searchText: searchTextOf(body, location.placeId),
     sortName: foldText(body.displayName),
   };
   await database

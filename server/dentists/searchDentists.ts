@@ -7,13 +7,13 @@ import {
   NEAR_ME_RADIUS_KM,
   NEAR_ME_RESULTS,
 } from '@molaro/core/limits';
-import { searchWordsOf } from '@molaro/core/text';
 import { sql } from 'kysely';
 import * as z from 'zod';
 import type { Context } from '../context';
 import { containing } from '../db/likePattern';
 import { cutPage, onlyPage, readCursor } from '../db/paging';
 import { positionIn, selectDentists, toDentists } from './dentistView';
+import { spellingsToFind } from './searchText';
 
 type Matches = ReturnType<typeof selectDentists>;
 
@@ -24,8 +24,14 @@ export async function searchDentists(
   query: DentistsQuery,
 ): Promise<Page<Dentist>> {
   let matches = selectDentists(context.database);
-  for (const word of searchWordsOf(query.q ?? '')) {
-    matches = matches.where('searchText', 'like', containing(word));
+  for (const spellings of spellingsToFind(query.q ?? '')) {
+    matches = matches.where(expression =>
+      expression.or(
+        spellings.map(word =>
+          expression('searchText', 'like', containing(word)),
+        ),
+      ),
+    );
   }
   const position = positionIn(query);
   const page = position

@@ -1,0 +1,28 @@
+import type { DentistProfileBody } from '@molaro/core/api/accounts';
+import { foldText, searchWordsOf } from '@molaro/core/text';
+import { findPlaceById } from '../places/gazetteer';
+
+/** A patient may write one of these out where the dentist abbreviated it. */
+const SAME_WORDS = [
+  ['strada', 'str.', 'str '],
+  ['bulevardul', 'bd', 'b-dul', 'blvd'],
+  ['soseaua', 'sos.', 'sos '],
+  ['piata', 'p-ta'],
+];
+
+/** It adds the place's full name, since an address may say only `sector 6` or `Tg. Mureș`. */
+export function searchTextOf(
+  { displayName, clinicName, address }: DentistProfileBody,
+  placeId: string,
+): string {
+  // Without the county, or `Brașov` would find all of its villages.
+  const locality = findPlaceById(placeId)?.label.replace(/, jud\. .*/, '');
+  return foldText([displayName, clinicName, address, locality].join(' '));
+}
+
+/** For each word of a query, the spellings of which one must occur. */
+export function spellingsToFind(query: string): string[][] {
+  return searchWordsOf(query.replace(/\bnr\.?\s*(?=\d)/gi, '')).map(
+    word => SAME_WORDS.find(spellings => spellings.includes(word)) ?? [word],
+  );
+}
