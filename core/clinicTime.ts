@@ -47,6 +47,12 @@ export function clinicTimeOf(instant: Instant, timezone: string): string {
   return wallClockOf(instant, timezone).slice(11, 16);
 }
 
+/** What is not urgent waits for the morning rather than wake anyone. */
+export function isDaytime(now: Date, timezone: string): boolean {
+  const time = clinicTimeOf(now, timezone);
+  return time >= '08:00' && time < '21:00';
+}
+
 /** The epoch milliseconds at which the clinic's clock shows this date and time. */
 export function instantOf(
   date: string,

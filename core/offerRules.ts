@@ -1,9 +1,4 @@
-import {
-  clinicDateOf,
-  clinicTimeOf,
-  consecutiveDates,
-  daysBetween,
-} from './clinicTime';
+import { clinicDateOf, consecutiveDates, daysBetween } from './clinicTime';
 import { overlaps, type Interval } from './intervals';
 import {
   freeSlotsOn,
@@ -16,17 +11,12 @@ import { HOUR, MINUTE } from './time';
 export const OFFER_HOLD = 30 * MINUTE;
 const OFFER_NOTICE = 3 * HOUR;
 
-/** Offers and recalls wait for the morning rather than wake anyone. */
-export function isDaytime(now: Date, timezone: string): boolean {
-  const time = clinicTimeOf(now, timezone);
-  return time >= '08:00' && time < '21:00';
-}
-
 /** The earliest slot that uses freed time, fits the whole visit, and comes before it. */
 export function earlierSlotFor(
   visit: Interval,
   freed: Interval[],
   availability: SlotSearch,
+  refusedStarts: number[],
 ): Interval | undefined {
   const earliest = availability.now.getTime() + OFFER_NOTICE;
   const search = {
@@ -47,6 +37,7 @@ export function earlierSlotFor(
       free =>
         free.start >= earliest &&
         free.start < visit.start &&
+        !refusedStarts.includes(free.start) &&
         freed.some(time => overlaps(time, free)),
     );
     if (slot) {

@@ -6,7 +6,7 @@ import type { Row } from '../db/tables';
 import { toPatientOf } from '../notifications/appointmentNotices';
 import { queueNotice } from '../notifications/queueNotice';
 
-/** Holds the slot and tells the patient. False when the visit has an open offer, or has passed on this time before. */
+/** Holds the slot and tells the patient. False when the visit has an open offer. */
 export async function makeOffer(
   calendar: LockedCalendar,
   appointment: Row<'appointments'>,

@@ -1,12 +1,14 @@
+import { isDaytime } from '@molaro/core/clinicTime';
 import { intervalOf, type Interval } from '@molaro/core/intervals';
-import { earlierSlotFor, isDaytime } from '@molaro/core/offerRules';
+import { earlierSlotFor } from '@molaro/core/offerRules';
 import type { SlotSearch } from '@molaro/core/slots';
+import { millisecondsOf } from '@molaro/core/time';
 import { loadAvailability } from '../calendar/busyTimes';
 import type { LockedCalendar } from '../calendar/lockCalendar';
 import type { Row } from '../db/tables';
 import { lapseOffers } from './closeOffers';
 import { makeOffer } from './makeOffer';
-import { loadWaiting, stretchBefore } from './waiting';
+import { loadWaiting, stretchBefore, type WaitingVisit } from './waiting';
 
 // An opening is time that one change set free. Each waiting visit is offered it at most
 // once, so that saying no to a freed week doesn't bring an offer for every slot in it.
@@ -84,7 +86,7 @@ export async function passOpeningsOn(calendar: LockedCalendar): Promise<void> {
 async function offerOpening(
   calendar: LockedCalendar,
   opening: Row<'openings'>,
-  waiting: Row<'appointments'>[],
+  waiting: WaitingVisit[],
   availability: SlotSearch,
 ) {
   const passedIds = [...opening.passedIds];
@@ -95,6 +97,7 @@ async function offerOpening(
       intervalOf(appointment),
       opening.intervals,
       availability,
+      appointment.refusedStarts.map(millisecondsOf),
     );
     if (slot && (await makeOffer(calendar, appointment, slot))) {
       availability.busy.push(slot);

@@ -1,4 +1,5 @@
 import { objectionToPatientMove } from '@molaro/core/appointmentRules';
+import { sql } from 'kysely';
 import type { AppointmentUpdate } from '../appointments/writeAppointment';
 import type { LockedCalendar } from '../calendar/lockCalendar';
 import type { Row } from '../db/tables';
@@ -23,16 +24,26 @@ export function waitingUpdate(
   return { wantsEarlierSince: appointment.wantsEarlierSince ?? calendar.now };
 }
 
+export interface WaitingVisit extends Row<'appointments'> {
+  /** Times that it was offered, and declined or let lapse. */
+  refusedStarts: Date[];
+}
+
+const refusedStarts = sql<Date[]>`array(
+  select start_at from offers where appointment_id = appointments.id and status in ('declined', 'lapsed')
+)`.as('refusedStarts');
+
 /** The line, longest waiting first. It is empty while the dentist makes no offers. */
 export async function loadWaiting(
   calendar: LockedCalendar,
-): Promise<Row<'appointments'>[]> {
+): Promise<WaitingVisit[]> {
   if (!calendar.offersEarlierTimes || !calendar.listed) {
     return [];
   }
   return calendar.database
     .selectFrom('appointments')
     .selectAll()
+    .select(refusedStarts)
     .where('dentistId', '=', calendar.dentistId)
     .where('wantsEarlierSince', 'is not', null)
     .where('startAt', '>', calendar.now)

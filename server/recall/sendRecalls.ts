@@ -1,4 +1,4 @@
-import { isDaytime } from '@molaro/core/offerRules';
+import { isDaytime } from '@molaro/core/clinicTime';
 import { sql } from 'kysely';
 import { makeChange, type Change } from '../change';
 import type { Context } from '../context';
