@@ -1,4 +1,5 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
+import { setTimeout as pause } from 'node:timers/promises';
 import type { PoolClient } from 'pg';
 import type { Logger } from 'pino';
 import { Server } from 'socket.io';
@@ -10,6 +11,7 @@ const MAX_FRAME_BYTES = 64 * 1024;
 const POOL_SIZE = 4;
 /** The adapter listens again within three seconds of losing its connection. */
 const RELISTEN_TIME = 4000;
+const CLOSING_TIME = 1000;
 
 /** A Socket.IO server whose events reach the clients of every process on this database. */
 export function openSockets(databaseUrl: string, logger: Logger) {
@@ -48,7 +50,11 @@ export function openSockets(databaseUrl: string, logger: Logger) {
     sockets,
     async close() {
       await sockets.close();
-      await pool.end();
+      // The adapter never gives back a connection that it was still setting up.
+      await Promise.race([
+        pool.end(),
+        pause(CLOSING_TIME, null, { ref: false }),
+      ]);
     },
   };
 }
