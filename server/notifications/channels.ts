@@ -15,7 +15,7 @@ export const currentAddress = sql<string | null>`case channel
     select token from device_tokens join users on users.id = device_tokens.user_id
     where device_tokens.id = device_token_id and users.id = notification_logs.user_id and push_enabled
   )
-  when 'email' then (select email from users where id = notification_logs.user_id)
+  when 'email' then (select email from users where id = notification_logs.user_id and suspended_at is null)
 end`.as('address');
 
 export function sendTo(
