@@ -21,7 +21,7 @@ export function exportData(
     .execute(async database => ({
       exportedAt: now,
       ...(await accountData(database, caller.id)),
-      ...(caller.role && (await sharedData(database, partyOf(caller)))),
+      ...(caller.role && (await sharedData(database, partyOf(caller), now))),
       ...(caller.role === 'patient' && {
         familyMembers: await listFamily(database, caller.id),
       }),
@@ -49,9 +49,9 @@ async function accountData(database: Database, userId: string) {
   };
 }
 
-async function sharedData(database: Database, party: Party) {
+async function sharedData(database: Database, party: Party, now: Date) {
   const appointments = await fetchAppointments(
-    selectAppointments(database, party)
+    selectAppointments(database, party, now)
       .orderBy('appointments.startAt')
       .orderBy('appointments.id'),
   );

@@ -2,6 +2,7 @@ import type { Appointment } from '@molaro/core/api/appointments';
 import { DELETED_USER_NAME } from '@molaro/core/vocabulary';
 import { sql } from 'kysely';
 import { partyColumn, type Party } from '../accounts/caller';
+import type { Change } from '../change';
 import type { Database } from '../db/database';
 import { moveRequestId, replacedStart } from '../moves/moveLinks';
 import { patientJson } from '../patients/patientView';
@@ -22,7 +23,7 @@ const dentistJson = (viewer: Party) => sql`(
   where users.id = ${viewer.role === 'dentist' ? viewer.id : sql`appointments.dentist_id`}
 )`;
 
-const appointmentJson = (viewer: Party) => sql<Appointment>`(
+const appointmentJson = (viewer: Party, now: Date) => sql<Appointment>`(
   select json_build_object(
     'id', appointments.id,
     'dentistId', dentist_id,
@@ -45,7 +46,7 @@ const appointmentJson = (viewer: Party) => sql<Appointment>`(
     'visitTypeId', visit_type ->> 'id',
     'visitType', visit_type,
     'replacesId', replaces_id,
-    'replacesStartAt', iso(${replacedStart}),
+    'replacesStartAt', iso(${replacedStart(now)}),
     'moveRequestId', ${moveRequestId},
     'replacedById', replaced_by_id,
     'wantsEarlier', wants_earlier_since is not null,
@@ -56,11 +57,15 @@ const appointmentJson = (viewer: Party) => sql<Appointment>`(
 )`;
 
 /** Only ever the viewer's own, so that anyone else's appointment is simply not found. */
-export function selectAppointments(database: Database, viewer: Party) {
+export function selectAppointments(
+  database: Database,
+  viewer: Party,
+  now: Date,
+) {
   return database
     .selectFrom('appointments')
     .innerJoin('dentistProfiles', 'userId', 'dentistId')
-    .select(appointmentJson(viewer).as('appointment'))
+    .select(appointmentJson(viewer, now).as('appointment'))
     .where(partyColumn(viewer), '=', viewer.id);
 }
 
@@ -72,11 +77,11 @@ export async function fetchAppointments(
 }
 
 export async function loadAppointment(
-  database: Database,
+  { database, now }: Pick<Change, 'database' | 'now'>,
   viewer: Party,
   id: string,
 ): Promise<Appointment> {
-  const { appointment } = await selectAppointments(database, viewer)
+  const { appointment } = await selectAppointments(database, viewer, now)
     .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound);
   return appointment;

@@ -24,7 +24,7 @@ export async function createAppointment(
       // One user's attempts take turns, which holds the limit on pending requests.
       const account = await lockAccount(change.database, creator.id);
       const { id } = await create(change, account, body, idempotencyKey);
-      return loadAppointment(change.database, creator, id);
+      return loadAppointment(change, creator, id);
     });
   } catch (error) {
     // A repeat always fails: if no rule refuses it, the unique index on the key does.
@@ -38,11 +38,11 @@ export async function createAppointment(
 }
 
 async function findByKey(
-  { database }: Context,
+  { database, clock }: Context,
   creator: Party,
   idempotencyKey: string,
 ) {
-  const row = await selectAppointments(database, creator)
+  const row = await selectAppointments(database, creator, clock.now())
     .where('idempotencyKey', '=', idempotencyKey)
     .executeTakeFirst();
   return row?.appointment;

@@ -50,6 +50,7 @@ export function editAppointment(
     const saved = await own.selectAll().executeTakeFirstOrThrow(notFound);
 
     refuseOtherRolesFields(edit, editor.role);
+    refuseStrayReason(edit);
     const isRepeat = changesNothing(saved, edit);
     if (!isRepeat && (edit.version ?? saved.version) !== saved.version) {
       throw new Refusal('stale_version');
@@ -67,7 +68,7 @@ export function editAppointment(
       };
       await applyEdit(calendar, saved, update, editor.role);
     }
-    return loadAppointment(change.database, editor, id);
+    return loadAppointment(change, editor, id);
   });
 }
 
@@ -79,6 +80,10 @@ function refuseOtherRolesFields(edit: AppointmentEditBody, role: Role): void {
   if (otherRolesFields.some(value => value !== undefined)) {
     throw new Refusal('wrong_role');
   }
+}
+
+/** A reason goes only with a cancellation or a decline. */
+function refuseStrayReason(edit: AppointmentEditBody): void {
   if (
     edit.cancelReason &&
     edit.status !== 'cancelled' &&

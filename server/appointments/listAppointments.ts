@@ -27,6 +27,12 @@ const views = {
 
 const isDate = (bound: string) => !bound.includes('T');
 
+function isBackwards(from: string, to: string): boolean {
+  return isDate(from) || isDate(to)
+    ? to.slice(0, 10) < from.slice(0, 10)
+    : Date.parse(to) < Date.parse(from);
+}
+
 export async function listAppointments(
   { database, clock }: Context,
   viewer: Party,
@@ -38,15 +44,11 @@ export async function listAppointments(
   } = query;
   const direction = order === 'newest' ? 'desc' : 'asc';
   const after = readCursor(query.cursor, cursorShape);
-  if (
-    query.from &&
-    query.to &&
-    query.to.slice(0, 10) < query.from.slice(0, 10)
-  ) {
+  if (query.from && query.to && isBackwards(query.from, query.to)) {
     throw badField('to', 'end_before_start');
   }
 
-  let matches = selectAppointments(database, viewer);
+  let matches = selectAppointments(database, viewer, clock.now());
   if (query.from) {
     matches = matches.where(startsFrom(query.from));
   }

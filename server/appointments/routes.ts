@@ -61,7 +61,11 @@ export function appointmentRoutes(api: Api, context: Context): void {
       },
     },
     ({ caller, params }) =>
-      loadAppointment(context.database, partyOf(caller), params.id),
+      loadAppointment(
+        { database: context.database, now: context.clock.now() },
+        partyOf(caller),
+        params.id,
+      ),
   );
 
   api.patch(

@@ -29,7 +29,7 @@ export function blockTime(
     const dentist = { id: dentistId, role: 'dentist' } as const;
 
     const inTheWay = await fetchAppointments(
-      selectAppointments(change.database, dentist)
+      selectAppointments(change.database, dentist, change.now)
         .where(isActive)
         .where(during(time))
         .orderBy('startAt'),

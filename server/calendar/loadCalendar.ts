@@ -23,7 +23,7 @@ export async function loadCalendar(
   const dentist = { id: dentistId, role: 'dentist' } as const;
   const now = clock.now();
 
-  const appointments = selectAppointments(database, dentist)
+  const appointments = selectAppointments(database, dentist, now)
     .where(during(days))
     // Nothing that starts earlier can reach these days, and saying so spares reading years of history.
     .where('startAt', '>=', new Date(days.start - MAX_VISIT_MINUTES * MINUTE))

@@ -40,7 +40,7 @@ export function acceptOffer(
       await withdrawMoveRequest(calendar, appointment.id);
     }
     return loadAppointment(
-      change.database,
+      change,
       { id: patientId, role: 'patient' },
       offer.appointmentId,
     );
