@@ -4,7 +4,6 @@ import {
   consecutiveDates,
   DEFAULT_TIMEZONE,
   instantOf,
-  weekdayOf,
 } from '@molaro/core/clinicTime';
 import { addMilliseconds, DAY, MINUTE } from '@molaro/core/time';
 import type { AppointmentStatus } from '@molaro/core/vocabulary';
@@ -17,6 +16,7 @@ import {
 } from '@molaro/server/patients/records';
 import { dentistNotes, pick, visitReasons } from './names';
 import type { DemoPeople } from './people';
+import { isWorkday } from './workdays';
 
 const DAYS_BACK = 150;
 const DAYS_AHEAD = 24;
@@ -73,7 +73,7 @@ export async function fillDiary(
 
   const firstDate = addDays(clinicDateOf(now, DEFAULT_TIMEZONE), -DAYS_BACK);
   const rows = consecutiveDates(firstDate, DAYS_BACK + DAYS_AHEAD)
-    .filter(date => weekdayOf(date) <= 5)
+    .filter(isWorkday)
     .flatMap((date, day) =>
       pick(dayPlans, day).map(([time, minutes]) => ({ date, time, minutes })),
     )

@@ -3,11 +3,9 @@ import type {
   NewAppointmentBody,
 } from '@molaro/core/api/appointments';
 import {
-  addDays,
   clinicDateOf,
   DEFAULT_TIMEZONE,
   instantOf,
-  weekdayOf,
 } from '@molaro/core/clinicTime';
 import { intervalOf } from '@molaro/core/intervals';
 import {
@@ -34,6 +32,7 @@ import { addVisitType } from '@molaro/server/visitTypes/visitTypes';
 import { randomUUID } from 'node:crypto';
 import { pick } from './names';
 import type { DemoPeople } from './people';
+import { addWorkdays } from './workdays';
 
 /** One example of each feature, played through the server's own functions at the time it happened. */
 export async function playStories(
@@ -48,17 +47,9 @@ export async function playStories(
   const ago = (milliseconds: number) =>
     asOf(addMilliseconds(now, -milliseconds));
 
-  function workday(offset: number, time: string): string {
-    let date = clinicDateOf(now, DEFAULT_TIMEZONE);
-    for (
-      let left = Math.abs(offset);
-      left > 0;
-      left -= weekdayOf(date) <= 5 ? 1 : 0
-    ) {
-      date = addDays(date, Math.sign(offset));
-    }
-    return toIsoString(instantOf(date, time, DEFAULT_TIMEZONE));
-  }
+  const today = clinicDateOf(now, DEFAULT_TIMEZONE);
+  const workday = (offset: number, time: string) =>
+    toIsoString(instantOf(addWorkdays(today, offset), time, DEFAULT_TIMEZONE));
 
   const request = (then: Context, who: Party, body: NewAppointmentBody) =>
     createAppointment(then, who, { dentistId: dentist.id, ...body });
