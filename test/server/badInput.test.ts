@@ -76,6 +76,10 @@ function fieldsOf(value, path = []) {
   if (typeof value !== 'object' || value === null) {
     return value === undefined ? [] : [path];
   }
+  // A list's items share one rule, so the first stands for all.
+  if (Array.isArray(value)) {
+    return fieldsOf(value[0], [...path, 0]);
+  }
   return Object.entries(value).flatMap(([key, inner]) =>
     fieldsOf(inner, [...path, key]),
   );

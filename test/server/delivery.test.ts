@@ -6,7 +6,6 @@ import {
 } from '../support/notices';
 import { registerDevice } from '../support/people';
 import { test } from '../support/serverTest';
-import { at } from '../support/times';
 import { confirmedVisit, setStatus, walkInVisit } from '../support/visits';
 
 const WHEN = '2027-02-01 10:00';

@@ -50,7 +50,6 @@ export async function startRemoteWorld(options: WorldOptions = {}) {
     texts: remote('texts'),
     pushes: remote('pushes'),
     emails: remote('emails'),
-    logLines: remote('logLines'),
     runJob: remote('runJob'),
     deliverNotices: remote('deliverNotices'),
     async stop() {
