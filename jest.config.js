@@ -21,7 +21,13 @@ function projectFor(platform) {
     testMatch: ['**/*.test.*'],
     // test/phone/screens.test.ts runs these.
     testPathIgnorePatterns: ['<rootDir>/test/phone/screens/'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+      // The preset's Hermes profile leaves classes as they are, which is quicker to compile and to run.
+      '\\.(m?js|tsx?)$': [
+        'babel-jest',
+        { caller: { unstable_transformProfile: 'hermes-stable' } },
+      ],
+    },
     transformIgnorePatterns: [
       `node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
       // React Native's renderer is large, and compiled already.
@@ -40,7 +46,8 @@ function projectFor(platform) {
       'Symbol',
     ],
     moduleNameMapper: {
-      '^react-native-svg$': '<rootDir>/test/phone/support/fakeSvg.ts',
+      '^(react-native-svg$|lucide-react-native/icons/)':
+        '<rootDir>/test/phone/support/fakeSvg.ts',
     },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
   };

@@ -54,6 +54,16 @@ test('cancelled visits are hidden until asked for', async () => {
   await see('Vlad Oprea');
 });
 
+test('offline, a week that was never loaded offers a retry', async () => {
+  const app = await startApp({ as: dentist });
+  await app.goOffline();
+
+  await press('Next week');
+
+  await see(/^Molaro can’t be reached/);
+  await see('Try again');
+});
+
 test('offline, the week stays readable and nothing can be changed', async () => {
   await walkInVisit(dentist, '2027-01-25 10:00');
   await requestVisit(patient, dentist, '2027-01-27 10:00');

@@ -10,7 +10,7 @@ beforeEach(async () => {
   ({ dentist, patient, conversation } = await arrangeChat());
 });
 
-test('blocking closes the thread until it is unblocked', async () => {
+test('blocking closes the thread', async () => {
   await startInThread(patient);
   await press('Conversation options');
   await press('Block');
@@ -19,8 +19,14 @@ test('blocking closes the thread until it is unblocked', async () => {
 
   await see(/^You blocked this conversation/);
   expect(screen.queryByLabelText('Write a message')).toBeNull();
+});
+
+test('unblocking opens the thread again', async () => {
+  await ok(patient.put(`/conversations/${conversation.id}/block`));
+  await startInThread(patient);
 
   await press('Unblock');
+
   await screen.findByLabelText('Write a message');
 });
 

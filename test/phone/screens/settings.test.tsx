@@ -50,7 +50,7 @@ test('a chosen language applies to the app and to the account', async () => {
   await expectSaved(patient, { language: 'ro' });
 });
 
-test('a family member is added and removed', async () => {
+test('a family member is added', async () => {
   await openSettings(await signUpPatient(world));
   await press('Family');
   await press('Add a family member');
@@ -58,9 +58,17 @@ test('a family member is added and removed', async () => {
   await type('Birth year (optional)', '2019');
   await press('Save');
   await see('Born in 2019');
+});
+
+test('a family member is removed', async () => {
+  const patient = await signUpPatient(world);
+  await ok(patient.post('/family-members', { fullName: 'Ilinca Toma' }));
+  await openSettings(patient);
+  await press('Family');
 
   await press('Remove Ilinca Toma');
   await press('Remove');
+
   await see('No family members yet');
 });
 

@@ -1,4 +1,4 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, timeoutManager } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
 import { format } from 'node:util';
 import { AppState, Dimensions } from 'react-native';
@@ -14,6 +14,14 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// A closed app still has a save of its cache waiting, which must not keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 const PHONE = { width: 394, height: 852, scale: 3, fontScale: 1 };
 
@@ -89,15 +97,14 @@ export async function startApp({ as: person, locale = 'en-GB' } = {}) {
     await device.keychain.save(person.token);
   }
 
-  async function launch() {
+  function launch() {
     const { unmount } = render(<App device={device} />);
     stopApp = () => {
       unmount();
       return link.stop();
     };
-    await see(/./);
   }
-  await launch();
+  launch();
   if (person?.user.role) {
     await untilConnected(person);
   }
@@ -121,7 +128,8 @@ export async function startApp({ as: person, locale = 'en-GB' } = {}) {
     /** Keeps only what is in the phone's storage and keychain. */
     async restart() {
       screen.unmount();
-      await launch();
+      launch();
+      await see(/./);
     },
   };
 }

@@ -1,4 +1,4 @@
-// Stands in for react-native-svg, whose native views are slow to mock and hold nothing to read.
+// Stands in for react-native-svg and for each icon, which are slow to draw and hold nothing to read.
 
 export const Svg = 'Svg';
 export const Circle = 'Circle';
