@@ -35,6 +35,11 @@ export function timeAt(minute: number): string {
     .join(':');
 }
 
+/** The start of the previous hour: 09:00 for 10:10, in minutes. */
+export function hourBefore(minute: number): number {
+  return Math.max(0, (Math.floor(minute / 60) - 1) * 60);
+}
+
 /** The part that falls on this date, if any. */
 export function partOn(
   date: string,
@@ -94,7 +99,7 @@ export function visibleHours(
   );
   const { start, end } = spanOf([workingDay, ...parts]);
   return {
-    start: Math.max(0, (Math.floor(start / 60) - 1) * 60),
+    start: hourBefore(start),
     end: Math.min(MINUTES_IN_DAY, (Math.ceil(end / 60) + 1) * 60),
   };
 }

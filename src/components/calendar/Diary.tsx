@@ -87,7 +87,7 @@ export const Diary = memo(function Diary({
           />
         </View>
       )}
-      <QueryView query={query}>
+      <QueryView query={query} compact>
         {calendar => (
           <TimeGrid
             dates={isWeek ? consecutiveDates(week.from, 7) : [date]}

@@ -1,5 +1,6 @@
 import type { Entry, Move } from '@molaro/client/calendar/entries';
 import {
+  hourBefore,
   openingMinuteOf,
   placeOf,
   visibleHours,
@@ -74,7 +75,7 @@ export function TimeGrid({
     const minute =
       wanted === undefined
         ? openingMinuteOf(grid.hours, schedule)
-        : wanted - 60;
+        : hourBefore(wanted);
     scroller.current?.scrollTo({
       y: Math.max(0, topOf(minute, grid)),
       animated: false,

@@ -9,12 +9,16 @@ interface Props<Data> {
 }
 
 /** Skeletons, then the content or a failure with a retry. Loaded content outlasts a failed refetch. */
-export function QueryView<Data>({ query, children }: Props<Data>) {
+export function QueryView<Data>({
+  query,
+  compact,
+  children,
+}: Props<Data> & { compact?: boolean }) {
   if (query.data !== undefined) {
     return children(query.data);
   }
   return query.error ? (
-    <ErrorState error={query.error} onRetry={query.refetch} />
+    <ErrorState error={query.error} onRetry={query.refetch} compact={compact} />
   ) : (
     <Skeletons />
   );

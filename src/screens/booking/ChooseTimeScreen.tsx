@@ -76,7 +76,7 @@ function FreeTimes({
         onNext={week.showNext}
         isQuiet={date => week.slotsOn(date).length === 0}
       />
-      <QueryView query={week.query}>
+      <QueryView query={week.query} compact>
         {() =>
           slots.length > 0 ? (
             <DayTimesCard
