@@ -19,7 +19,7 @@ export function AnswerButtons({ appointment, decisions }: Props) {
     return null;
   }
   return (
-    <ButtonRow>
+    <ButtonRow equal>
       {answers.map(({ status, isMain }) => (
         <Button
           key={status}

@@ -40,7 +40,7 @@ export function Composer({ conversation }: { conversation: Conversation }) {
           aria-label={t('chat.send')}
           disabled={!draft.canSend}
           onPress={send}
-          style={styles.send}
+          style={[styles.send, !draft.canSend && styles.disabled]}
         >
           <SendHorizontal size={20} color={palette.onAction} />
         </Touchable>
@@ -75,5 +75,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: palette.action,
   },
+  disabled: { backgroundColor: palette.blockedStripe },
   counter: { paddingHorizontal: spacing.gutter },
 });

@@ -67,23 +67,25 @@ export function Dialog({
           {message}
         </AppText>
         {children}
-        <ButtonRow equal>
-          <Button
-            variant="outlined"
-            label={closeLabel ?? t('common.cancel')}
-            onPress={onClose}
-            disabled={busy}
-            compact
-          />
-          <Button
-            variant={danger ? 'danger' : 'filled'}
-            label={confirmLabel}
-            onPress={onConfirm}
-            busy={busy}
-            disabled={disabled}
-            compact
-          />
-        </ButtonRow>
+        <View style={styles.buttons}>
+          <ButtonRow equal>
+            <Button
+              variant="outlined"
+              label={closeLabel ?? t('common.cancel')}
+              onPress={onClose}
+              disabled={busy}
+              compact
+            />
+            <Button
+              variant={danger ? 'danger' : 'filled'}
+              label={confirmLabel}
+              onPress={onConfirm}
+              busy={busy}
+              disabled={disabled}
+              compact
+            />
+          </ButtonRow>
+        </View>
       </FormScrollView>
     </Overlay>
   );
@@ -107,4 +109,5 @@ const styles = StyleSheet.create({
     backgroundColor: palette.iconTile,
   },
   dangerCircle: { backgroundColor: palette.dangerTile },
+  buttons: { marginTop: spacing.small },
 });

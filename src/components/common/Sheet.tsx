@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.gutter,
     paddingRight: spacing.tiny,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.small },
   content: {
     padding: spacing.gutter,
     paddingTop: spacing.tiny,
