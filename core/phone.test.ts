@@ -22,3 +22,14 @@ test.each(['0721', 'call 0721 234 567', '+999 123456'])(
     expect(toE164(typed)).toBeUndefined();
   },
 );
+
+test.each(['0721 234', '0721 234 56', '+40 072 123 456'])(
+  '%j lacks digits, and is no phone number',
+  typed => {
+    expect(toE164(typed)).toBeUndefined();
+  },
+);
+
+test('the invisible marks around a number copied from Contacts are ignored', () => {
+  expect(toE164('\u202a+40 721 234 567\u202c')).toBe('+40721234567');
+});

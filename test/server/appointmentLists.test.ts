@@ -91,3 +91,12 @@ test.for([
     ).toEqual([at(when)]);
   },
 );
+
+test('a range of instants may mix offsets', async ({ dentist }) => {
+  const { startAt } = await walkInVisit(dentist, '2027-02-02 00:15');
+  const range = new URLSearchParams({
+    from: '2027-02-02T00:00:00+02:00',
+    to: '2027-02-01T23:00:00Z',
+  });
+  expect(await startsListed(dentist, range)).toEqual([startAt]);
+});

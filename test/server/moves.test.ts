@@ -168,3 +168,39 @@ moveTest(
     ]);
   },
 );
+
+moveTest(
+  'a retry does not say that a visit stands once it is cancelled',
+  async ({ world, dentist, old, move }) => {
+    await forgetNotices(world);
+    world.smsSender.state = 'down';
+    await setStatus(dentist, move, 'declined');
+    await world.deliverNotices();
+    world.smsSender.state = 'up';
+    await setStatus(dentist, old, 'cancelled');
+    expect(await deliveredTexts(world, 1)).toEqual([
+      'Appointment on 01.02.2027 10:00 with Dr. Ioana Mureșan: cancelled',
+    ]);
+  },
+);
+
+moveTest(
+  'a dentist who leaves tells nobody that a visit stands',
+  async ({ world, patient, dentist, old }) => {
+    await requestVisit(patient, dentist, NEW_TIME, { replacesId: old.id });
+    await forgetNotices(world);
+    await dentist.delete('/me');
+    expect((await deliveredTexts(world)).sort()).toEqual([
+      'Appointment on 01.02.2027 10:00 with Clinica Zâmbet: cancelled',
+      'Appointment on 03.02.2027 14:00 with Clinica Zâmbet: cancelled',
+    ]);
+  },
+);
+
+moveTest(
+  'a request is shown as a plain one once its old visit has begun',
+  async ({ world, dentist, old, move }) => {
+    await world.setTime(old.startAt);
+    expect((await reload(dentist, move)).replacesStartAt).toBeNull();
+  },
+);

@@ -23,6 +23,11 @@ async function offered(patient, dentist) {
   return (await offersTo(patient))[0];
 }
 
+async function freeADay(dentist) {
+  const block = await ok(dentist.post('/blocks', span(EARLY, 360)));
+  await ok(dentist.delete(`/blocks/${block.id}`));
+}
+
 const accept = (patient, offer) => patient.post(`/offers/${offer.id}/accept`);
 
 describe('accepting an offer', () => {
@@ -180,8 +185,7 @@ describe('an offer passes to the next in line', () => {
 offerTest(
   'declining one slot of a freed day does not bring offers of the others',
   async ({ patient, dentist }) => {
-    const block = await ok(dentist.post('/blocks', span(EARLY, 360)));
-    await dentist.delete(`/blocks/${block.id}`);
+    await freeADay(dentist);
     await ok(
       patient.post(`/offers/${(await offersTo(patient))[0].id}/decline`),
     );
@@ -197,5 +201,17 @@ offerTest(
     );
     await freeUp(dentist);
     expect(await offersTo(patient)).toEqual([]);
+  },
+);
+
+offerTest(
+  'a time that was declined does not hide the rest of a day that comes free',
+  async ({ patient, dentist }) => {
+    await freeUp(dentist);
+    await ok(
+      patient.post(`/offers/${(await offersTo(patient))[0].id}/decline`),
+    );
+    await freeADay(dentist);
+    expect(await offersTo(patient)).toMatchObject([span('2027-02-01 10:30')]);
   },
 );

@@ -25,6 +25,15 @@ test.for(['toma andrei', '0721 234', '+40 721-234-567', '0040721234567'])(
   },
 );
 
+test('a number pasted with invisible marks finds the patient', async ({
+  patient,
+  dentist,
+}) => {
+  await requestVisit(patient, dentist, '2027-02-01 10:00');
+  const pasted = encodeURIComponent('\u202a0040 721 234 567\u202c');
+  expect(await namesListed(dentist, `q=${pasted}`)).toEqual(['Andrei Toma']);
+});
+
 test('a dentist cannot find another dentist’s patient', async ({
   world,
   patient,

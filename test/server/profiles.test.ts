@@ -35,6 +35,14 @@ describe('a profile', () => {
     });
   });
 
+  test('refuses a name of only invisible marks', async ({ patient }) => {
+    const { body } = await patient.put('/me', {
+      ...asPatient,
+      fullName: '\u200b \u200e',
+    });
+    expect(body.fields).toEqual({ fullName: 'required' });
+  });
+
   test('refuses a birth year that is still to come', async ({ patient }) => {
     const { body } = await patient.put('/me', {
       ...asPatient,

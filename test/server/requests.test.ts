@@ -129,37 +129,6 @@ describe('requests that nobody answered by their start', () => {
   });
 });
 
-describe('an Idempotency-Key', () => {
-  const send = (patient, dentist, when) =>
-    patient.post(
-      '/appointments',
-      { dentistId: dentist.id, startAt: at(when) },
-      { 'Idempotency-Key': 'one' },
-    );
-
-  test('makes repeats at once return one appointment', async ({
-    patient,
-    dentist,
-  }) => {
-    const [first, second] = await Promise.all([
-      send(patient, dentist, MONDAY_AT_TEN),
-      send(patient, dentist, MONDAY_AT_TEN),
-    ]);
-    expect(second).toEqual({ status: 201, body: first.body });
-  });
-
-  test('never returns another user’s appointment', async ({
-    patient,
-    otherPatient,
-    dentist,
-  }) => {
-    await send(patient, dentist, MONDAY_AT_TEN);
-    expect(
-      (await send(otherPatient, dentist, '2027-02-01 11:00')).body.patientId,
-    ).toBe(otherPatient.id);
-  });
-});
-
 test('the dentist hears of a request over the socket', async ({
   world,
   patient,

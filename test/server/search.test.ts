@@ -34,6 +34,21 @@ test.for([
   ]);
 });
 
+test.for([
+  ['strada horea nr. 12', 'Str. Horea 12, Cluj-Napoca'],
+  ['targu mures', 'P-ța Trandafirilor 3, Tg. Mureș'],
+  ['bucuresti', 'Bd. Iuliu Maniu 7, sector 6'],
+  ['bulevardul iuliu maniu', 'Bd. Iuliu Maniu 7, sector 6'],
+])(
+  '%j finds the clinic at %j',
+  async ([words, address], { world, visitor }) => {
+    const { id } = await signUpDentist(world, { address });
+    expect(
+      (await visitor.get(`/dentists?q=${words}`)).body.items,
+    ).toMatchObject([{ id }]);
+  },
+);
+
 test.for(['zambet timisoara', '%', '_', '\\'])(
   '%j does not find the dentist',
   async (words, { visitor, dentist }) => {

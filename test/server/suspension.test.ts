@@ -1,8 +1,9 @@
 import { setSuspension } from '@molaro/server/accounts/suspension';
 import { expect } from 'vitest';
+import { noticeEmails } from '../support/notices';
 import { signIn } from '../support/people';
 import { test } from '../support/serverTest';
-import { tryRequest } from '../support/visits';
+import { requestVisit, tryRequest } from '../support/visits';
 
 const suspend = (world, name) =>
   setSuspension(world.server.context.database, name, new Date());
@@ -25,6 +26,16 @@ test('a suspended dentist cannot be booked', async ({
   expect((await tryRequest(patient, dentist, '2027-02-01 10:00')).status).toBe(
     404,
   );
+});
+
+test('a suspended dentist is emailed no notice', async ({
+  world,
+  patient,
+  dentist,
+}) => {
+  await requestVisit(patient, dentist, '2027-02-01 10:00');
+  await suspend(world, dentist.id);
+  expect(await noticeEmails(world)).toEqual([]);
 });
 
 test('a restored dentist is found again', async ({
