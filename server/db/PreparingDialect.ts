@@ -5,6 +5,7 @@ import {
   type Driver,
 } from 'kysely';
 import type { Pool, PoolClient } from 'pg';
+import { SnakeCaseCompiler } from './naming';
 
 /** The server has a few hundred statements; this bounds the variants that callers can provoke. */
 const MAX_STATEMENTS = 1000;
@@ -24,6 +25,10 @@ export class PreparingDialect extends PostgresDialect {
   constructor(pool: Pool) {
     super({ pool });
     this.#pool = pool;
+  }
+
+  createQueryCompiler() {
+    return new SnakeCaseCompiler();
   }
 
   createDriver(): Driver {

@@ -1,6 +1,7 @@
-import { CamelCasePlugin, Kysely } from 'kysely';
+import { Kysely } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { camelCaseResults } from './naming';
 import { PreparingDialect } from './PreparingDialect';
 import type { Tables } from './tables';
 
@@ -30,6 +31,6 @@ export function createPool(
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<Tables>({
     dialect: new PreparingDialect(pool),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [camelCaseResults],
   });
 }
