@@ -93,11 +93,10 @@ describe('a patient who deletes their account', () => {
   });
 
   test('leaves their three messages, from "Deleted user"', async ({
-    world,
     patient,
     dentist,
+    chat,
   }) => {
-    const chat = await openChat(world, patient, dentist);
     await Promise.all(
       ['One', 'Two', 'Three'].map(body => chat.patient.send(chat.id, body)),
     );
@@ -110,8 +109,7 @@ describe('a patient who deletes their account', () => {
     );
   });
 
-  test('can no longer be written to', async ({ world, patient, dentist }) => {
-    const chat = await openChat(world, patient, dentist);
+  test('can no longer be written to', async ({ patient, chat }) => {
     await patient.delete('/me');
     expect((await chat.dentist.send(chat.id, 'Hello?')).error.code).toBe(
       'account_deleted',

@@ -1,7 +1,6 @@
 import { describe, expect } from 'vitest';
 import { ok } from '../support/http';
 import { test } from '../support/serverTest';
-import { openChat } from '../support/sockets';
 import { reload, requestVisit, span, walkInVisit } from '../support/visits';
 
 const WHEN = '2027-02-01 10:00';
@@ -50,11 +49,10 @@ describe('an appointment that the dentist creates', () => {
   });
 
   test('can be for a patient who has only written', async ({
-    world,
     patient,
     dentist,
+    chat,
   }) => {
-    const chat = await openChat(world, patient, dentist);
     await chat.patient.send(chat.id, 'Hello');
     const visit = await ok(
       dentist.post('/appointments', { patientId: patient.id, ...span(WHEN) }),

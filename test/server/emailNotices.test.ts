@@ -1,7 +1,6 @@
 import { describe, expect } from 'vitest';
 import { deliveryLog, noticeEmails } from '../support/notices';
 import { test } from '../support/serverTest';
-import { openChat } from '../support/sockets';
 import { at } from '../support/times';
 import { confirmedVisit, requestVisit } from '../support/visits';
 
@@ -36,12 +35,7 @@ describe('the email about what is unread', () => {
     expect(await noticeEmails(world)).toEqual([]);
   });
 
-  test('is sent once for a burst of messages', async ({
-    world,
-    patient,
-    dentist,
-  }) => {
-    const chat = await openChat(world, patient, dentist);
+  test('is sent once for a burst of messages', async ({ world, chat }) => {
     await Promise.all(
       ['One', 'Two'].map(body => chat.patient.send(chat.id, body)),
     );
@@ -50,22 +44,15 @@ describe('the email about what is unread', () => {
 
   test('is sent again for a message that comes a day later', async ({
     world,
-    patient,
-    dentist,
+    chat,
   }) => {
-    const chat = await openChat(world, patient, dentist);
     await chat.patient.send(chat.id, 'One');
     await world.setTime(at('2027-01-26 08:00'));
     await chat.patient.send(chat.id, 'Two');
     expect(await noticeEmails(world)).toHaveLength(2);
   });
 
-  test('is not sent once the messages are read', async ({
-    world,
-    patient,
-    dentist,
-  }) => {
-    const chat = await openChat(world, patient, dentist);
+  test('is not sent once the messages are read', async ({ world, chat }) => {
     await chat.patient.send(chat.id, 'Hello');
     await chat.dentist.markRead(chat.id);
     expect(await noticeEmails(world)).toEqual([]);

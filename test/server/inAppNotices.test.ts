@@ -1,7 +1,6 @@
 import { describe, expect } from 'vitest';
 import { ok } from '../support/http';
 import { test } from '../support/serverTest';
-import { openChat } from '../support/sockets';
 import { confirmedVisit, requestVisit } from '../support/visits';
 
 const WHEN = '2027-02-01 10:00';
@@ -28,12 +27,7 @@ describe('the in-app list', () => {
     expect((await patient.get('/counters')).body.notifications).toBe(0);
   });
 
-  test('has one entry for a burst of messages', async ({
-    world,
-    patient,
-    dentist,
-  }) => {
-    const chat = await openChat(world, patient, dentist);
+  test('has one entry for a burst of messages', async ({ dentist, chat }) => {
     await Promise.all(
       ['One', 'Two', 'Three'].map(body => chat.patient.send(chat.id, body)),
     );

@@ -2,7 +2,6 @@ import { expect } from 'vitest';
 import { ok } from '../support/http';
 import { signUpDentist, signUpPatient } from '../support/people';
 import { test } from '../support/serverTest';
-import { openChat } from '../support/sockets';
 import { requestVisit, setStatus, span, walkInVisit } from '../support/visits';
 
 const TEXT = `<b onclick="x()">&amp;</b> '); drop table users;-- $1 {{a}} %s \\\r\nBcc: other@example.com`;
@@ -61,12 +60,7 @@ test('a block’s note comes back as it was typed', async ({ dentist }) => {
   ).toBe(TEXT);
 });
 
-test('a message comes back as it was typed', async ({
-  world,
-  patient,
-  dentist,
-}) => {
-  const chat = await openChat(world, patient, dentist);
+test('a message comes back as it was typed', async ({ dentist, chat }) => {
   await chat.patient.send(chat.id, TEXT);
   expect(
     (await dentist.get('/conversations')).body.items[0].lastMessage.body,
