@@ -1,4 +1,5 @@
 import { exitWith } from '@molaro/server/exitWith';
+import { exitWith } from '@molaro/server/exitWith';
 import concurrently from 'concurrently';
 import { setTimeout as pause } from 'node:timers/promises';
 import { ensureDatabase, requireDatabaseServer } from './databases';
@@ -17,7 +18,7 @@ await requireDatabaseServer();
 const server = await buildDevServer(await ensureDatabase('molaro_dev'));
 await server.listen(host, API_PORT).catch(exitWith);
 await serveOutbox(server.outbox, OUTBOX_PORT).catch(exitWith);
-await server.jobs.start();
+await server.jobs.start(exitWith);
 
 const { result, commands } = concurrently(
   [

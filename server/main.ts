@@ -35,7 +35,8 @@ async function serve() {
       sendTimeout: SEND_TIMEOUT,
     },
   });
-  await server.jobs.start();
+  // A process that answers but sends no notices would look healthy for ever.
+  await server.jobs.start(exitWith);
 
   // Under npm, one Ctrl-C arrives twice.
   let stopping: Promise<void> | undefined;

@@ -15,8 +15,14 @@ import { recurringJobs } from './recurringJobs';
 const CONCURRENT_JOBS = 8;
 /** Ahead of deliveries, so that a backlog of those delays no reminder. */
 const RECURRING_PRIORITY = -1;
-/** Finished jobs leave the queue in batches. One that runs again after a crash finds its work done. */
-const COMPLETION_DELAY = 100;
+/**
+ * Fetches jobs several at a time. Their completions are not batched: the queue stops for good
+ * when one such batch fails.
+ */
+const LOCAL_QUEUE = {
+  size: 2 * CONCURRENT_JOBS,
+  refetchDelay: { durationMs: 100, threshold: CONCURRENT_JOBS },
+};
 
 /** Jobs have their own connections, so that a sender that hangs can't starve the API of them. */
 export function createJobRunner(apiContext: Context, databaseUrl: string) {
@@ -33,9 +39,11 @@ export function createJobRunner(apiContext: Context, databaseUrl: string) {
     noHandleSignals: true,
   };
   let runner: Runner | undefined;
+  let isStopping = false;
 
   return {
-    async start() {
+    /** `onGivingUp` is called if the queue ever stops by itself. */
+    async start(onGivingUp: (error: Error) => void) {
       const schedules = Object.entries(recurringJobs).map(
         ([task, { schedule }]) => ({
           task,
@@ -46,8 +54,13 @@ export function createJobRunner(apiContext: Context, databaseUrl: string) {
       runner = await run({
         ...options,
         concurrency: CONCURRENT_JOBS,
-        preset: { worker: { completeJobBatchDelay: COMPLETION_DELAY } },
+        preset: { worker: { localQueue: LOCAL_QUEUE } },
         parsedCronItems: parseCronItems(schedules),
+      });
+      runner.events.once('stop', () => {
+        if (!isStopping) {
+          onGivingUp(new Error('The job queue has stopped'));
+        }
       });
       for (const name of Object.keys(recurringJobs)) {
         await runner.addJob(name, {}, recurringOptions(name));
@@ -58,6 +71,7 @@ export function createJobRunner(apiContext: Context, databaseUrl: string) {
     runDue: () => runOnce(options),
 
     async stop() {
+      isStopping = true;
       await runner?.stop();
       await pgPool.end();
     },
