@@ -12,48 +12,51 @@ import { notFound } from '../Refusal';
 
 /** Naming the dentist, where it is the viewer, has this built once rather than for each row. */
 const dentistJson = (viewer: Party) => sql`(
-  select json_build_object(
-    'displayName', case when deleted_at is null then display_name else ${sql.lit(DELETED_USER_NAME)} end,
-    'deleted', deleted_at is not null,
-    'clinicName', clinic_name,
-    'address', address,
-    'phone', phone,
-    'offersEarlierTimes', offers_earlier_times
-  ) from users join dentist_profiles on user_id = users.id
-  where users.id = ${viewer.role === 'dentist' ? viewer.id : sql`appointments.dentist_id`}
+  select to_json(dentist) from (
+    select
+      case when deleted_at is null then display_name else ${sql.lit(DELETED_USER_NAME)} end as "displayName",
+      deleted_at is not null as deleted,
+      clinic_name as "clinicName",
+      address,
+      phone,
+      offers_earlier_times as "offersEarlierTimes"
+    from users join dentist_profiles on user_id = users.id
+    where users.id = ${viewer.role === 'dentist' ? viewer.id : sql`appointments.dentist_id`}
+  ) as dentist
 )`;
 
 const appointmentJson = (viewer: Party, now: Date) => sql<Appointment>`(
-  select json_build_object(
-    'id', appointments.id,
-    'dentistId', dentist_id,
-    'patientId', patient_id,
-    'familyMemberId', case when kind = 'family' then record_id end,
-    'walkInName', case when kind = 'walk_in' then full_name end,
-    'walkInPhone', case when kind = 'walk_in' then phone end,
-    'startAt', iso(start_at),
-    'endAt', iso(end_at),
-    'timezone', timezone,
-    'status', status,
-    'reason', reason,
-    ${viewer.role === 'dentist' ? sql`'dentistNote', dentist_note,` : sql``}
-    'cancelledBy', cancelled_by,
-    'cancelReason', cancel_reason,
-    'reminderSentAt', iso(reminder_sent_at),
-    'createdAt', iso(created_at),
-    'updatedAt', iso(updated_at),
-    'version', version,
-    'visitTypeId', visit_type ->> 'id',
-    'visitType', visit_type,
-    'replacesId', replaces_id,
-    'replacesStartAt', iso(${replacedStart(now)}),
-    'moveRequestId', ${moveRequestId},
-    'replacedById', replaced_by_id,
-    'wantsEarlier', wants_earlier_since is not null,
-    'dentist', ${dentistJson(viewer)},
-    'patient', ${patientJson}
-  )
-  from patient_records where (dentist_id, id) = (appointments.dentist_id, record_id)
+  select to_json(appointment) from (
+    select
+      appointments.id,
+      dentist_id as "dentistId",
+      patient_id as "patientId",
+      case when kind = 'family' then record_id end as "familyMemberId",
+      case when kind = 'walk_in' then full_name end as "walkInName",
+      case when kind = 'walk_in' then phone end as "walkInPhone",
+      iso(start_at) as "startAt",
+      iso(end_at) as "endAt",
+      timezone,
+      status,
+      reason,
+      ${viewer.role === 'dentist' ? sql`dentist_note as "dentistNote",` : sql``}
+      cancelled_by as "cancelledBy",
+      cancel_reason as "cancelReason",
+      iso(reminder_sent_at) as "reminderSentAt",
+      iso(created_at) as "createdAt",
+      iso(updated_at) as "updatedAt",
+      version,
+      visit_type ->> 'id' as "visitTypeId",
+      visit_type as "visitType",
+      replaces_id as "replacesId",
+      iso(${replacedStart(now)}) as "replacesStartAt",
+      ${moveRequestId} as "moveRequestId",
+      replaced_by_id as "replacedById",
+      wants_earlier_since is not null as "wantsEarlier",
+      ${dentistJson(viewer)} as dentist,
+      ${patientJson} as patient
+    from patient_records where (dentist_id, id) = (appointments.dentist_id, record_id)
+  ) as appointment
 )`;
 
 /** Only ever the viewer's own, so that anyone else's appointment is simply not found. */
