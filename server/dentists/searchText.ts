@@ -2,12 +2,14 @@ import type { DentistProfileBody } from '@molaro/core/api/accounts';
 import { foldText, searchWordsOf } from '@molaro/core/text';
 import { findPlaceById } from '../places/gazetteer';
 
-/** A patient may write one of these out where the dentist abbreviated it. */
+/** A patient may write one of these where the dentist wrote another. */
 const SAME_WORDS = [
   ['strada', 'str.', 'str '],
-  ['bulevardul', 'bd', 'b-dul', 'blvd'],
+  ['bulevardul', 'bd', 'bdul', 'b-dul', 'blvd'],
   ['soseaua', 'sos.', 'sos '],
-  ['piata', 'p-ta'],
+  ['piata', 'pta', 'p-ta'],
+  ['sectorul', 'sector'],
+  ['targu', 'tg'],
 ];
 
 /** It adds the place's full name, since an address may say only `sector 6` or `Tg. Mureș`. */
@@ -22,7 +24,12 @@ export function searchTextOf(
 
 /** For each word of a query, the spellings of which one must occur. */
 export function spellingsToFind(query: string): string[][] {
-  return searchWordsOf(query.replace(/\bnr\.?\s*(?=\d)/gi, '')).map(
+  const plain = foldText(query)
+    .replace(/\bnr\.?\s*(?=\d)/g, '')
+    // Their hyphens would part them.
+    .replace(/\bb-dul\b/, 'bdul')
+    .replace(/\bp-ta\b/, 'pta');
+  return searchWordsOf(plain).map(
     word => SAME_WORDS.find(spellings => spellings.includes(word)) ?? [word],
   );
 }

@@ -38,6 +38,8 @@ test.for([
   ['strada horea nr. 12', 'Str. Horea 12, Cluj-Napoca'],
   ['targu mures', 'P-ța Trandafirilor 3, Tg. Mureș'],
   ['bucuresti', 'Bd. Iuliu Maniu 7, sector 6'],
+  ['b-dul iuliu maniu, sectorul 6', 'Bd. Iuliu Maniu 7, sector 6'],
+  ['p-ța trandafirilor tg mures', 'Piața Trandafirilor 3, Târgu Mureș'],
   ['bulevardul iuliu maniu', 'Bd. Iuliu Maniu 7, sector 6'],
 ])(
   '%j finds the clinic at %j',
