@@ -45,9 +45,11 @@ export async function deliver(
 
   // An appointment's notices leave one at a time, oldest first, whichever job happens to run
   // first. So "confirmed" never arrives after "cancelled".
-  await (appointmentId
-    ? whileLocked(context.database, `${channel} ${appointmentId}`, sendDue)
-    : sendDue(context.database));
+  await whileLocked(
+    context.database,
+    `${channel} ${appointmentId ?? logId}`,
+    sendDue,
+  );
 }
 
 async function attemptDelivery(
