@@ -5,6 +5,7 @@ import path from 'node:path';
 import { build, preview } from 'vite';
 import { startDemoServer } from '../../demoServer';
 import { proxyTo } from '../../preview/vite.config';
+import { daytimeClock } from '../daytimeClock';
 import { findScenes, type ScreenshotOptions } from '../findScenes';
 import type { Scene } from './scene';
 import { takeScene } from './takeScene';
@@ -23,7 +24,7 @@ export async function takePhoneScreenshots({
   await build({ ...project, logLevel: 'error' });
 
   for (const { scenes, language } of runs) {
-    const server = await startDemoServer();
+    const server = await startDemoServer({ clock: daytimeClock });
     const site = await preview({
       ...project,
       logLevel: 'silent',

@@ -3,6 +3,7 @@ import { DEFAULT_TIMEZONE } from '@molaro/core/clinicTime';
 import type { Language } from '@molaro/core/vocabulary';
 import type { Browser, Page } from '@playwright/test';
 import { startNetworkLink } from '../../../test/support/networkLink';
+import { daytimeClock } from '../daytimeClock';
 import { tokenFor } from '../web/tokenFor';
 import type { DemoServer } from '../web/WebScene';
 import type { Scene } from './scene';
@@ -95,6 +96,7 @@ async function openPhone(
     geolocation: IN_CLUJ,
     permissions: ['geolocation'],
   });
+  await page.clock.setSystemTime(daytimeClock.now());
   page.on('pageerror', error => console.error(error));
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });

@@ -48,6 +48,14 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'upcoming', as: logins.patient, show: openList },
+  {
+    name: 'offline',
+    as: logins.patient,
+    async show(stage) {
+      await openList(stage);
+      await stage.goOffline();
+    },
+  },
   { name: 'history', as: logins.patient, show: openHistory },
   { name: 'detail', as: logins.patient, show: openConfirmed },
   {

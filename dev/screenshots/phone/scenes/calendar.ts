@@ -1,10 +1,10 @@
 import { logins } from '../../../demo/logins';
+import { pressingInTurn } from '../pressingInTurn';
 import type { Scene, Stage } from '../scene';
 
 const as = logins.dentist;
 
-const openRequests = ({ press, t }: Stage) =>
-  press(new RegExp(`^${t('common.requests')}`));
+const openRequests = pressingInTurn('common.requests');
 
 async function openRequest(stage: Stage) {
   await openRequests(stage);
@@ -67,7 +67,28 @@ export const scenes: Scene[] = [
       await stage.goOffline();
     },
   },
+  {
+    name: 'offline-next-week',
+    as,
+    async show({ goOffline, press, t }) {
+      await goOffline();
+      await press(t('common.nextWeek'));
+    },
+  },
   { name: 'requests', as, show: openRequests },
+  {
+    name: 'requests-offline',
+    as,
+    async show(stage) {
+      await openRequests(stage);
+      await stage.goOffline();
+    },
+  },
+  {
+    name: 'nothing-to-mark',
+    as: 'newDentist',
+    show: pressingInTurn('common.requests', 'calendar.toMark.title'),
+  },
   { name: 'no-requests', as: 'newDentist', show: openRequests },
   pressing('to-mark', openRequests, t => [
     new RegExp(t('calendar.toMark.title')),

@@ -1,13 +1,12 @@
 import { MAX_MESSAGE_LENGTH } from '@molaro/core/limits';
 import { logins } from '../../../demo/logins';
 import { tokenFor } from '../../web/tokenFor';
+import { pressingInTurn } from '../pressingInTurn';
 import type { Scene, Stage } from '../scene';
 
-function openList({ press, t }: Stage) {
-  return press(new RegExp(`^${t('common.messages')}`));
-}
+const openList = pressingInTurn('common.messages');
 
-async function openThread(stage: Stage, name = /^Dr. Ioana Mureșan, /) {
+export async function openThread(stage: Stage, name = /^Dr. Ioana Mureșan, /) {
   await openList(stage);
   await stage.page.getByText(/green gate/).waitFor();
   await stage.press(name);

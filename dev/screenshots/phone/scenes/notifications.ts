@@ -1,9 +1,8 @@
 import { logins } from '../../../demo/logins';
-import type { Scene, Stage } from '../scene';
+import { pressingInTurn } from '../pressingInTurn';
+import type { Scene } from '../scene';
 
-function show({ press, t }: Stage) {
-  return press(new RegExp(`^${t('common.notifications')}`));
-}
+const show = pressingInTurn('common.notifications');
 
 export const scenes: Scene[] = [
   { name: 'patient', as: logins.patient, show },

@@ -1,15 +1,11 @@
 import type { ParseKeys } from 'i18next';
 import { logins } from '../../../demo/logins';
-import type { Scene, Stage } from '../scene';
+import { pressingInTurn } from '../pressingInTurn';
+import type { Scene } from '../scene';
 
 /** Opens Settings, then presses each of these in turn. */
 function pressing(...keys: ParseKeys[]) {
-  return async ({ press, t }: Stage) => {
-    await press(t('common.settings'));
-    for (const key of keys) {
-      await press(new RegExp(`^${t(key)}`));
-    }
-  };
+  return pressingInTurn('common.settings', ...keys);
 }
 
 const { patient, dentist } = logins;
@@ -23,6 +19,14 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'patient', as: patient, show: pressing() },
+  {
+    name: 'offline',
+    as: patient,
+    async show(stage) {
+      await pressing()(stage);
+      await stage.goOffline();
+    },
+  },
   { name: 'profile', as: patient, show: pressing('account.profile.edit') },
   { name: 'password', as: patient, show: pressing('account.password.title') },
   { name: 'family', as: patient, show: pressing('account.family.title') },
