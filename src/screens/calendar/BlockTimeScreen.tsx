@@ -1,18 +1,16 @@
 import { blockEdges, useBlockForm } from '@molaro/client/calendar/useBlockForm';
 import { MAX_REASON_LENGTH } from '@molaro/core/limits';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
+import { InTheWaySheet } from '../../components/calendar/InTheWaySheet';
 import { PickerField, PickerRow } from '../../components/calendar/PickerField';
 import { useShowInCalendar } from '../../components/calendar/useShowInCalendar';
 import { Card } from '../../components/common/Card';
 import { FormTextField } from '../../components/common/FormTextField';
 import { LeaveGuard } from '../../components/common/LeaveGuard';
-import { Notice } from '../../components/common/Notice';
 import { SaveButton } from '../../components/common/SaveButton';
 import { ScrollScreen } from '../../components/common/Screen';
-import { SettingsRow, SwitchRow } from '../../components/common/SettingsRow';
-import { Sheet } from '../../components/common/Sheet';
+import { SwitchRow } from '../../components/common/SettingsRow';
 import { useToast } from '../../components/common/Toast';
 import type { ScreenProps } from '../../routes/routeList';
 
@@ -85,22 +83,13 @@ export function BlockTimeScreen({
           maxLength={MAX_REASON_LENGTH}
         />
       </Card>
-      <Sheet
-        visible={inTheWay !== undefined}
-        title={t('calendar.block.action')}
-        onClose={save.reset}
-      >
-        <Notice tone="warning" text={t('calendar.block.inTheWay')} />
-        {inTheWay?.map(({ id, patientName, period }) => (
-          <SettingsRow
-            key={id}
-            icon={User}
-            label={patientName}
-            hint={period}
-            onPress={() => openAppointment(id)}
-          />
-        ))}
-      </Sheet>
+      {inTheWay && (
+        <InTheWaySheet
+          visits={inTheWay}
+          onOpen={openAppointment}
+          onClose={save.reset}
+        />
+      )}
       <LeaveGuard
         hasChanges={Boolean(form.formState.dirtyFields.note)}
         saveStatus={save.status}

@@ -4,7 +4,7 @@ import { at } from '../../support/times';
 import { freeStarts, span, walkInVisit } from '../../support/visits';
 import { startApp, world } from '../support/app';
 import { pickDateTime } from '../support/fakeDeviceViews';
-import { press, see, switchOn } from '../support/user';
+import { press, see, switchOn, textsLike } from '../support/user';
 
 let dentist, patient;
 
@@ -41,6 +41,19 @@ test('a refused block lists the appointments in its way', async () => {
 
   await see('Vlad Oprea');
   await see('Wed, 3 February, 10:00 – 10:30');
+});
+
+test('the appointments in the way come twenty at a time', async () => {
+  for (let day = 10; day <= 30; day += 1) {
+    await walkInVisit(dentist, `2027-03-${day} 10:00`);
+  }
+  await startApp({ as: dentist });
+  await blockUntil('2027-03-31');
+  expect(await see('Vlad Oprea')).toHaveLength(20);
+
+  await press('Show more');
+
+  expect(textsLike('Vlad Oprea')).toHaveLength(21);
 });
 
 test('removing a block offers its time again', async () => {
