@@ -21,13 +21,7 @@ function projectFor(platform) {
     testMatch: ['**/*.test.*'],
     // test/phone/screens.test.ts runs these.
     testPathIgnorePatterns: ['<rootDir>/test/phone/screens/'],
-    transform: {
-      // The preset's Hermes profile leaves classes as they are, which is quicker to compile and to run.
-      '\\.(m?js|tsx?)$': [
-        'babel-jest',
-        { caller: { unstable_transformProfile: 'hermes-stable' } },
-      ],
-    },
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
       // React Native's renderer is large, and compiled already.
