@@ -3,14 +3,10 @@
 export const Svg = 'Svg';
 export const Circle = 'Circle';
 export const Defs = 'Defs';
-export const Ellipse = 'Ellipse';
 export const G = 'G';
-export const Line = 'Line';
 export const LinearGradient = 'LinearGradient';
 export const Path = 'Path';
 export const Pattern = 'Pattern';
-export const Polygon = 'Polygon';
-export const Polyline = 'Polyline';
 export const Rect = 'Rect';
 export const Stop = 'Stop';
 
