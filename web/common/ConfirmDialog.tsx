@@ -21,6 +21,8 @@ interface Props {
   isDestructive?: boolean;
   isDisabled?: boolean;
   isPending?: boolean;
+  /** Another dialog lies on top, and the keyboard belongs to that one. */
+  isCovered?: boolean;
   /** Why the last try failed. */
   error?: unknown;
   onConfirm(): void;
@@ -39,6 +41,7 @@ export function ConfirmDialog({
   isDestructive,
   isDisabled,
   isPending,
+  isCovered,
   error,
   onConfirm,
   onClose,
@@ -62,6 +65,7 @@ export function ConfirmDialog({
       title={heading}
       size={400}
       withCloseButton={false}
+      closeOnEscape={!isCovered}
       styles={{ header: { justifyContent: 'center', paddingBottom: 8 } }}
     >
       <Stack>

@@ -1,6 +1,7 @@
 import { PencilOff } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from './ConfirmDialog';
+import { useReturnFocus } from './useReturnFocus';
 
 export function DiscardDialog({
   onKeep,
@@ -10,6 +11,7 @@ export function DiscardDialog({
   onDiscard(): void;
 }) {
   const { t } = useTranslation();
+  useReturnFocus();
   return (
     <ConfirmDialog
       opened

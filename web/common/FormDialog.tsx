@@ -1,7 +1,7 @@
 import { Modal } from '@mantine/core';
-import { useState, type ReactNode } from 'react';
-import { DiscardDialog } from './DiscardDialog';
-import { useAskBeforeUnload } from './useAskBeforeUnload';
+import type { ReactNode } from 'react';
+import { DiscardGuard } from './DiscardGuard';
+import { LeavePageGuard } from './LeavePageGuard';
 import { useReturnFocus } from './useReturnFocus';
 
 interface Props {
@@ -21,24 +21,24 @@ export function FormDialog({
   onClose,
   children,
 }: Props) {
-  const [isAsking, setIsAsking] = useState(false);
   useReturnFocus();
-  useAskBeforeUnload(hasChanges);
   return (
     <>
-      <Modal
-        opened
-        title={title}
-        size={560}
-        centered={false}
-        closeOnEscape={!isCovered && !isAsking}
-        onClose={hasChanges ? () => setIsAsking(true) : onClose}
-      >
-        {children}
-      </Modal>
-      {isAsking && (
-        <DiscardDialog onKeep={() => setIsAsking(false)} onDiscard={onClose} />
-      )}
+      <DiscardGuard hasChanges={hasChanges} onClose={onClose}>
+        {({ close, isAsking }) => (
+          <Modal
+            opened
+            title={title}
+            size={560}
+            centered={false}
+            closeOnEscape={!isCovered && !isAsking}
+            onClose={close}
+          >
+            {children}
+          </Modal>
+        )}
+      </DiscardGuard>
+      {hasChanges && !isCovered && <LeavePageGuard />}
     </>
   );
 }

@@ -9,9 +9,13 @@ import { Sidebar } from './Sidebar';
 /** The frame around a dentist's pages. */
 export function Shell() {
   const { t } = useTranslation();
-  const unsent = useClientSelector(state => state.outbox.entries.length);
-  // Unsent messages are saved with their tab alone.
-  useAskBeforeUnload(unsent > 0);
+  const hasUnsentText = useClientSelector(
+    ({ outbox }) =>
+      outbox.entries.length > 0 ||
+      outbox.drafts.some(({ text }) => text.trim()),
+  );
+  // Drafts and waiting messages are saved with their tab alone.
+  useAskBeforeUnload(hasUnsentText);
 
   return (
     <div className={classes.shell}>
