@@ -11,7 +11,7 @@ interface Props {
 
 /** An icon, a label and a value on one line; nothing without a value. */
 export function Fact({ icon: Icon, label, children }: Props) {
-  if (!children) {
+  if (!children && children !== 0) {
     return null;
   }
   return (

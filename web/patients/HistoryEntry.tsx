@@ -1,4 +1,5 @@
 import { Anchor, Group, Stack, Text } from '@mantine/core';
+import { useCalendarWords } from '@molaro/client/calendar/useCalendarWords';
 import { useFormats } from '@molaro/client/formats/useFormats';
 import type { Appointment } from '@molaro/core/api/appointments';
 import { useTranslation } from 'react-i18next';
@@ -10,12 +11,14 @@ import classes from './HistoryEntry.module.css';
 export function HistoryEntry({ appointment }: { appointment: Appointment }) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { id, startAt, timezone, visitType, reason, dentistNote } = appointment;
-  const ending = endingOf(appointment);
+  const words = useCalendarWords();
+  const { id, startAt, timezone, reason, cancelReason, dentistNote } =
+    appointment;
+  const ending =
+    words.ending(appointment) ?? (cancelReason && t('patients.declineNote'));
   const summary = [
     formats.timeSpan(appointment, timezone),
-    visitType?.name,
-    visitType?.price && formats.price(visitType.price),
+    words.visitType(appointment),
   ];
 
   return (
@@ -32,7 +35,7 @@ export function HistoryEntry({ appointment }: { appointment: Appointment }) {
         <StatusChip status={appointment.status} />
       </Group>
       {reason && <Remark label={t('patients.reason')} text={reason} />}
-      {ending && <Remark label={t(ending)} text={appointment.cancelReason} />}
+      {ending && <Remark label={ending} text={cancelReason} />}
       {dentistNote && (
         <div className={classes.note}>
           <Remark label={t('patients.privateNote')} text={dentistNote} />
@@ -40,17 +43,6 @@ export function HistoryEntry({ appointment }: { appointment: Appointment }) {
       )}
     </Stack>
   );
-}
-
-/** The string that says why a visit did not take place. */
-function endingOf({ replacedById, cancelledBy, cancelReason }: Appointment) {
-  if (replacedById) {
-    return 'patients.moved';
-  }
-  if (cancelledBy) {
-    return `patients.cancelledBy.${cancelledBy}` as const;
-  }
-  return cancelReason ? 'patients.declineNote' : null;
 }
 
 function Remark({ label, text }: { label: string; text: string | null }) {

@@ -22,11 +22,9 @@ export function PatientFactsCard({ patient }: { patient: PatientDetail }) {
             facts.phone
           )}
         </Fact>
-        {patient.birthYear && (
-          <Fact icon={Cake} label={t('patients.birthYear')}>
-            {patient.birthYear}
-          </Fact>
-        )}
+        <Fact icon={Cake} label={t('patients.birthYear')}>
+          {patient.birthYear}
+        </Fact>
         <Fact icon={CircleCheck} label={t('patients.visits')}>
           {patient.visitCount}
         </Fact>
