@@ -1,4 +1,5 @@
-import { Box, Card, LoadingOverlay } from '@mantine/core';
+import { Card, LoadingOverlay } from '@mantine/core';
+import { useCallbackRef } from '@mantine/hooks';
 import { entriesOf, type Entry } from '@molaro/client/calendar/entries';
 import { weekOf } from '@molaro/client/calendar/grid';
 import { useMove } from '@molaro/client/calendar/useMove';
@@ -10,6 +11,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorState } from '../common/ErrorState';
 import { useToasts } from '../common/useToasts';
+import classes from './CalendarCard.module.css';
 import { CalendarFooter } from './CalendarFooter';
 import { MoveDialog } from './MoveDialog';
 import { RemoveBlockDialog } from './RemoveBlockDialog';
@@ -39,7 +41,7 @@ export function CalendarCard({ address, onEmptyTime }: Props) {
     [calendar.data, showsCalledOff, mover.move],
   );
 
-  function open(entry: Entry) {
+  const open = useCallbackRef((entry: Entry) => {
     switch (entry.kind) {
       case 'appointment':
         return change({ appointment: entry.id, date });
@@ -48,24 +50,31 @@ export function CalendarCard({ address, onEmptyTime }: Props) {
       case 'held':
         return onEmptyTime(visitTimeOf(entry, timezone));
     }
-  }
+  });
+  const book = useCallbackRef(onEmptyTime);
+  const proposeMove = useCallbackRef(mover.propose);
+  const showDay = useCallbackRef((day: string) =>
+    change({ view: 'day', date: day }),
+  );
 
   return (
     <Card pt={4} pb="xs">
       {!calendar.data && calendar.error ? (
         <ErrorState error={calendar.error} onRetry={calendar.refetch} />
       ) : (
-        <Box flex={1} mih={0} pos="relative" aria-busy={calendar.isPending}>
-          <TimeGrid
-            days={days}
-            entries={entries}
-            onOpen={open}
-            onEmptyTime={onEmptyTime}
-            onDrop={mover.propose}
-            onDay={day => change({ view: 'day', date: day })}
-          />
+        <div className={classes.frame} aria-busy={calendar.isPending}>
+          <div className={classes.days} data-view={view}>
+            <TimeGrid
+              days={days}
+              entries={entries}
+              onOpen={open}
+              onEmptyTime={book}
+              onDrop={proposeMove}
+              onDay={showDay}
+            />
+          </div>
           <LoadingOverlay visible={calendar.isPending} zIndex={10} />
-        </Box>
+        </div>
       )}
       <CalendarFooter address={address} />
       {mover.move && <MoveDialog move={mover.move} mover={mover} />}

@@ -11,10 +11,8 @@ import { CalendarCard } from './CalendarCard';
 import { CalendarHeader } from './CalendarHeader';
 import classes from './CalendarPage.module.css';
 import { Inbox } from './Inbox';
-import {
-  NewAppointmentDialog,
-  NewAppointmentForPatient,
-} from './NewAppointmentDialog';
+import { NewAppointmentDialog } from './NewAppointmentDialog';
+import { NewAppointmentForPatient } from './NewAppointmentForPatient';
 import { useCalendarAddress } from './useCalendarAddress';
 
 interface OpenForm {

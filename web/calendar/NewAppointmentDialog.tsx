@@ -3,7 +3,6 @@ import {
   useNewAppointmentForm,
   type AppointmentDraft,
 } from '@molaro/client/calendar/useNewAppointmentForm';
-import { usePatient } from '@molaro/client/queries/patients';
 import { useErrorText } from '@molaro/client/strings/useErrorText';
 import type { Appointment } from '@molaro/core/api/appointments';
 import { MAX_REASON_LENGTH } from '@molaro/core/limits';
@@ -14,7 +13,6 @@ import { FailureAlert } from '../common/FailureAlert';
 import { FormDialog } from '../common/FormDialog';
 import { SubmitButton } from '../common/SubmitButton';
 import { useToasts } from '../common/useToasts';
-import { LoadingDialog } from './LoadingDialog';
 import { PatientFields } from './PatientFields';
 import { VisitTimeFields } from './VisitTimeFields';
 
@@ -97,25 +95,5 @@ export function NewAppointmentDialog({
         </Stack>
       </form>
     </FormDialog>
-  );
-}
-
-export function NewAppointmentForPatient({
-  patientId,
-  ...props
-}: Props & { patientId: string }) {
-  const { t } = useTranslation();
-  const patient = usePatient(patientId);
-  return patient.data ? (
-    <NewAppointmentDialog
-      {...props}
-      draft={{ ...props.draft, patient: patient.data }}
-    />
-  ) : (
-    <LoadingDialog
-      title={t('calendar.newAppointment')}
-      query={patient}
-      onClose={props.onClose}
-    />
   );
 }

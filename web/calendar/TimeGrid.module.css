@@ -5,17 +5,6 @@
   white-space: nowrap;
 }
 
-/* Seven names fit a narrow window only with the date beneath the weekday. */
-@media (width < 40em) {
-  .dayName {
-    width: min-content;
-    padding-inline: 0;
-    font-size: var(--mantine-font-size-xs);
-    text-align: center;
-    white-space: normal;
-  }
-}
-
 .today {
   color: var(--palette-action);
   font-weight: 700;

@@ -27,7 +27,7 @@ import {
   consecutiveDates,
   daysBetween,
 } from '@molaro/core/clinicTime';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EntryText } from './EntryText';
 import { entryOf, startAround, timesOnGrid, toEvent } from './gridEvents';
@@ -47,7 +47,8 @@ interface Props {
   onDay(date: string): void;
 }
 
-export function TimeGrid({
+/** FullCalendar redraws every cell when any option changes, so hand in props that keep their identity. */
+export const TimeGrid = memo(function TimeGrid({
   days,
   entries,
   onOpen,
@@ -144,4 +145,4 @@ export function TimeGrid({
       }
     />
   );
-}
+});

@@ -1,4 +1,5 @@
 import { joinClassNames, type CalendarOptions } from '@fullcalendar/react';
+import { timeAt } from '@molaro/client/calendar/grid';
 import classes from './TimeGrid.module.css';
 
 /** Our own theme for FullCalendar: a class for each of its parts. */
@@ -8,7 +9,8 @@ export const gridLook: CalendarOptions = {
   allDaySlot: false,
   slotDuration: '00:15',
   slotHeaderInterval: '01:00',
-  slotHeaderFormat: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
+  // Given `Intl` options instead, FullCalendar builds a new formatter for every row.
+  slotHeaderFormat: ({ date }) => timeAt(60 * date.hour + date.minute),
   slotMinHeight: 20,
   slotEventOverlap: false,
   eventMinHeight: 18,

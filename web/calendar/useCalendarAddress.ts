@@ -1,9 +1,11 @@
+import { useMediaQuery } from '@mantine/hooks';
 import { weekOf } from '@molaro/client/calendar/grid';
 import { useSchedule } from '@molaro/client/calendar/useSchedule';
 import { useNow } from '@molaro/client/useNow';
 import type { DateRange } from '@molaro/core/api/dateRange';
 import { dateField, idField } from '@molaro/core/api/fields';
 import { addDays, clinicDateOf } from '@molaro/core/clinicTime';
+import { useMemo } from 'react';
 import { useAddressState } from '../routes/useAddressState';
 
 /** `sevenDays` starts on the chosen date, so that a visit can be dragged across a weekend. */
@@ -29,13 +31,18 @@ export function useCalendarAddress() {
   const today = clinicDateOf(useNow(), useSchedule().timezone);
   const chosenDate = dateField.safeParse(values.date).data;
   const date = chosenDate ?? today;
-  const view = calendarViews.find(name => name === values.view) ?? 'week';
+  const isNarrow = useMediaQuery('(width < 40em)', false, {
+    getInitialValueInEffect: false,
+  });
+  const usualView = isNarrow ? 'day' : 'week';
+  const view = calendarViews.find(name => name === values.view) ?? usualView;
+  const days = useMemo(() => daysOf(view, date), [view, date]);
 
   return {
     date,
     hasDate: chosenDate !== undefined,
     view,
-    days: daysOf(view, date),
+    days,
     showsCalledOff: values.cancelled !== undefined,
     appointmentId: idField.safeParse(values.appointment).data,
     newForPatientId: idField.safeParse(values.newFor).data,
