@@ -8,8 +8,8 @@ export default defineConfig({
     // With `jsnext:main`, the app and moment's Romanian locale would each get their own moment.
     mainFields: ['browser', 'module'],
   },
-  // The time zone tables are 800 kB of text, which compresses to under a tenth of that.
-  build: { chunkSizeWarningLimit: 1300 },
+  // The first page's script is 800 kB before compression. A test holds what is downloaded.
+  build: { chunkSizeWarningLimit: 850 },
   server: {
     host: '127.0.0.1',
     port: 5173,

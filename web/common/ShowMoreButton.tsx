@@ -14,7 +14,8 @@ export function ShowMoreButton({ query }: { query: PagedQuery<unknown> }) {
       <Button
         variant="outline"
         size="sm"
-        loading={query.isFetchingNextPage}
+        // Asking for the next page would cancel a refresh that is under way.
+        loading={query.isFetching}
         onClick={() => query.fetchNextPage()}
       >
         {t('common.showMore')}

@@ -11,8 +11,8 @@ export function CrashPage() {
     <EmptyState
       role="alert"
       icon={isOffline ? WifiOff : TriangleAlert}
-      title={t('common.crashTitle')}
-      hint={t('web.crash.hint')}
+      title={t(isOffline ? 'web.crash.offlineTitle' : 'common.crashTitle')}
+      hint={t(isOffline ? 'web.crash.offlineHint' : 'web.crash.hint')}
     >
       {/* Offline, a reload would throw away all that is still readable. */}
       <Button disabled={isOffline} onClick={() => window.location.reload()}>

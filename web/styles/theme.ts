@@ -78,6 +78,7 @@ export const theme = createTheme({
       classNames: { title: classes.dialogTitle },
     },
     NativeSelect: mediumSize,
+    Notification: { defaultProps: { withBorder: true } },
     PasswordInput: mediumSize,
     Radio: { ...mediumSize, classNames: { radio: classes.choice } },
     SegmentedControl: {
