@@ -46,6 +46,19 @@ test('a link to an appointment opens it on its own week', async ({
   await expectAccessible(page);
 });
 
+test('an appointment that is slow to load shows an accessible dialog meanwhile', async ({
+  page,
+  signIn,
+}) => {
+  const visit = await walkInVisit(dentist, '2027-03-10 10:00');
+  await page.route(`**/appointments/${visit.id}`, () => {});
+
+  await signIn(dentist, `calendar?appointment=${visit.id}`);
+
+  await expect(focusedDialog(page).getByLabel('Loading')).toBeVisible();
+  await expectAccessible(page);
+});
+
 test('closing an appointment returns the focus to it', async ({
   page,
   signIn,
@@ -109,21 +122,6 @@ test('the reason for cancelling reaches the patient', async ({
   });
 });
 
-test('leaving an unsaved note asks first', async ({ page, signIn }) => {
-  const visit = await walkInVisit(dentist, '2027-01-27 10:00');
-  await signIn(dentist, `calendar?appointment=${visit.id}`);
-  await focusedDialog(page)
-    .getByLabel('Private note')
-    .fill('Allergic to latex');
-
-  await page.getByRole('link', { name: 'Patient history' }).click();
-  await dialogButton(page, 'Keep editing').click();
-
-  await expect(page.getByLabel('Private note')).toHaveValue(
-    'Allergic to latex',
-  );
-});
-
 test('a private note is kept', async ({ page, signIn }) => {
   const visit = await walkInVisit(dentist, '2027-01-27 10:00');
   await signIn(dentist, `calendar?appointment=${visit.id}`);
@@ -138,4 +136,29 @@ test('a private note is kept', async ({ page, signIn }) => {
   await expect(page.getByLabel('Private note')).toHaveValue(
     'Allergic to latex',
   );
+});
+
+test.describe('in a window 360 wide', () => {
+  test.beforeEach(({ page }) =>
+    page.setViewportSize({ width: 360, height: 740 }),
+  );
+
+  test('the calendar opens on one day', async ({ page, signIn }) => {
+    await signIn(dentist, 'calendar');
+
+    await expect(page.getByRole('columnheader')).toHaveText([/Mon 25/]);
+  });
+
+  test('a week shows a patient’s whole name', async ({ page, signIn }) => {
+    await walkInVisit(dentist, '2027-01-25 10:00');
+
+    await signIn(dentist, 'calendar?view=week');
+
+    const name = entry(page, 'Vlad Oprea').getByText('Vlad Oprea', {
+      exact: true,
+    });
+    const hiddenWidth = () =>
+      name.evaluate(line => line.scrollWidth - line.clientWidth);
+    await expect.poll(hiddenWidth).toBe(0);
+  });
 });

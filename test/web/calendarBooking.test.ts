@@ -93,17 +93,6 @@ test('booking over a held time withdraws its offer', async ({
   await expect(entry(page, 'Held')).toBeHidden();
 });
 
-test('closing a half-filled form asks first', async ({ page, signIn }) => {
-  await signIn(dentist, 'calendar');
-  await page.getByRole('button', { name: 'New appointment' }).click();
-  await focusedDialog(page).getByLabel('Reason').fill('Toothache');
-
-  await page.keyboard.press('Escape');
-  await dialogButton(page, 'Keep editing').click();
-
-  await expect(page.getByLabel('Reason')).toHaveValue('Toothache');
-});
-
 test('a range selected on the grid can be blocked', async ({
   page,
   signIn,

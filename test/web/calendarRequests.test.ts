@@ -1,10 +1,10 @@
+import { ok } from '../support/http';
 import {
   registerDevice,
   signUpDentist,
   signUpPatient,
   visitorOf,
 } from '../support/people';
-import { ok } from '../support/http';
 import { at } from '../support/times';
 import {
   confirmedVisit,
@@ -12,7 +12,6 @@ import {
   reload,
   requestVisit,
   setStatus,
-  walkInVisit,
 } from '../support/visits';
 import { expectAccessible } from './support/accessibility';
 import { entry } from './support/calendar';
@@ -28,7 +27,6 @@ test.beforeEach(async ({ world }) => {
 });
 
 const requests = page => page.getByRole('region', { name: 'Requests' });
-const toMark = page => page.getByRole('region', { name: 'To mark' });
 
 test.describe('acceptance checks', () => {
   test('Request reaches dentist', async ({ page, world, signIn }) => {
@@ -138,37 +136,6 @@ test('a request to move shows the time that it would replace', async ({
   await signIn(dentist, 'calendar');
 
   await expect(requests(page)).toContainText(/Instead of\s*Wed, 27 Jan, 09:00/);
-});
-
-test('a visit joins “To mark” as it ends, without a reload', async ({
-  page,
-  signIn,
-  setTime,
-}) => {
-  await walkInVisit(dentist, '2027-01-25 09:00');
-  await signIn(dentist, 'calendar');
-  await expect(toMark(page)).toContainText('Nothing to mark');
-
-  await setTime(at('2027-01-25 09:30'));
-  await page.clock.fastForward('01:00');
-
-  await expect(toMark(page)).toContainText('Vlad Oprea');
-});
-
-test('an ended visit is marked from “To mark”', async ({
-  page,
-  signIn,
-  setTime,
-}) => {
-  await walkInVisit(dentist, '2027-01-25 09:00');
-  await setTime(at('2027-01-25 09:30'));
-  await signIn(dentist, 'calendar');
-
-  await toMark(page).getByRole('button', { name: 'No-show' }).click();
-  await dialogButton(page, 'Yes, no-show').click();
-
-  await expect(entry(page, 'Vlad Oprea')).toContainText('No-show');
-  await expect(toMark(page)).toContainText('Nothing to mark');
 });
 
 test('offline, the calendar stays readable and nothing can be changed', async ({

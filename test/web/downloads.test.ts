@@ -1,10 +1,9 @@
 import { signUpDentist } from '../support/people';
 import { expect, test } from './support/fixtures';
 
-// The shared window has every page in its cache.
-test.use({ ownWindow: {} });
-
 test.beforeEach(async ({ page, world, signIn }) => {
+  // Any route turns off the browser's cache, where earlier tests have left every page.
+  await page.route('**/assets/*', route => route.continue());
   await signIn(await signUpDentist(world), 'patients');
   await expect(page.getByText('No patients yet')).toBeVisible();
 });
@@ -20,19 +19,35 @@ test('Settings opens for the first time during an outage', async ({
   await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
 });
 
-test('a page that can’t be downloaded says so and loads on a second try', async ({
-  page,
-  network,
-}) => {
-  network.cut();
-  await expect(page.getByText('Offline', { exact: true })).toBeVisible();
-  await page.getByRole('link', { name: 'Statistics' }).click();
-  await expect(page.getByRole('alert')).toContainText('Something went wrong');
+test.describe('a page that can’t be downloaded', () => {
+  test.beforeEach(async ({ page, network }) => {
+    network.cut();
+    await page.getByRole('link', { name: 'Statistics' }).click();
+    await expect(page.getByRole('alert')).toContainText(
+      'This page needs a connection',
+    );
+  });
 
-  network.restore();
-  await page.getByRole('button', { name: 'Reload' }).click();
+  test('loads on a second try', async ({ page, network }) => {
+    network.restore();
 
-  await expect(page.getByRole('heading', { name: 'Statistics' })).toBeVisible();
+    await page.getByRole('button', { name: 'Reload' }).click();
+
+    await expect(
+      page.getByRole('heading', { name: 'Statistics' }),
+    ).toBeVisible();
+  });
+
+  test('still says why after a visit to another page', async ({ page }) => {
+    await page.getByRole('link', { name: 'Patients' }).click();
+    await expect(page.getByText('No patients yet')).toBeVisible();
+
+    await page.getByRole('link', { name: 'Statistics' }).click();
+
+    await expect(page.getByRole('alert')).toContainText(
+      'This page needs a connection',
+    );
+  });
 });
 
 test('a page whose file a deploy removed opens by itself', async ({

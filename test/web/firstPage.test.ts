@@ -1,46 +1,39 @@
 import { gzipSync } from 'node:zlib';
 import { expect, test } from './support/fixtures';
 
-test.describe('with an empty cache', () => {
-  test.use({ ownWindow: {} });
+/** Opens a page as a visitor. Resolves with what it loaded, from the cache too. */
+async function repliesOnOpening(page, path, ...kinds) {
+  const replies = [];
+  const keep = reply => replies.push(reply);
+  page.on('response', keep);
+  await page.goto(path);
+  await expect(page.getByRole('textbox', { name: 'Email' })).toBeVisible();
+  page.off('response', keep);
+  return replies.filter(reply =>
+    kinds.includes(reply.request().resourceType()),
+  );
+}
 
-  test('the first page’s markup, scripts and styles fit in 300 kB gzipped', async ({
+test('the first page’s markup, scripts and styles fit in 300 kB gzipped', async ({
+  page,
+}) => {
+  const replies = await repliesOnOpening(
     page,
-  }) => {
-    const downloads = [];
-    page.on('response', response => {
-      if (
-        ['document', 'script', 'stylesheet'].includes(
-          response.request().resourceType(),
-        )
-      ) {
-        downloads.push(response.body());
-      }
-    });
+    './',
+    'document',
+    'script',
+    'stylesheet',
+  );
 
-    await page.goto('./');
-    await expect(page.getByRole('textbox', { name: 'Email' })).toBeVisible();
+  const files = await Promise.all(replies.map(reply => reply.body()));
+  const bytes = files.reduce((sum, file) => sum + gzipSync(file).length, 0);
+  expect(bytes).toBeLessThanOrEqual(300_000);
+});
 
-    const files = await Promise.all(downloads);
-    const bytes = files.reduce((sum, file) => sum + gzipSync(file).length, 0);
-    expect(bytes).toBeLessThanOrEqual(300_000);
-  });
-
-  test('a visitor who opens the calendar downloads only the first page', async ({
-    page,
-  }) => {
-    const scripts = [];
-    page.on('request', request => {
-      if (request.resourceType() === 'script') {
-        scripts.push(request.url());
-      }
-    });
-
-    await page.goto('calendar');
-
-    await expect(page.getByRole('textbox', { name: 'Email' })).toBeVisible();
-    expect(scripts).toHaveLength(1);
-  });
+test('a visitor who opens the calendar downloads only the first page', async ({
+  page,
+}) => {
+  expect(await repliesOnOpening(page, 'calendar', 'script')).toHaveLength(1);
 });
 
 test('the first page’s short style sheet covers every Mantine part on it', async ({

@@ -96,6 +96,16 @@ test('a walk-in can be booked but not written to', async ({ page, signIn }) => {
   await expect(link(page, 'Message')).toBeHidden();
 });
 
+test('a patient who has yet to come has 0 visits', async ({ page, signIn }) => {
+  const { patient } = await walkInVisit(dentist, '2027-02-01 10:00');
+
+  await signIn(dentist, `patients/${patient.id}`);
+
+  await expect(page.getByRole('region', { name: 'Details' })).toContainText(
+    /Visits\s*0/,
+  );
+});
+
 test('another dentist’s patient is not found', async ({
   page,
   world,

@@ -3,6 +3,8 @@ import { START_OF_TEST } from '../../support/times';
 import { collectBrowserErrors } from './browserErrors';
 import { PAGE_WITHOUT_APP } from './saveToken';
 
+const DESK = { width: 1280, height: 720 };
+
 export type BrowserWindow = Awaited<ReturnType<typeof openBrowserWindow>>;
 
 /** A window with one tab, which waits on the server's origin without the app. */
@@ -13,7 +15,7 @@ export async function openBrowserWindow(
 ) {
   const context = await browser.newContext({
     baseURL: `${serverUrl}/app/`,
-    viewport: { width: 1440, height: 860 },
+    viewport: DESK,
     locale: 'en-GB',
     // Two hours behind the clinic, so that a time shown in the browser's zone fails its test.
     timezoneId: 'Europe/London',
@@ -30,6 +32,8 @@ export async function openBrowserWindow(
     const otherTabs = context.pages().filter(tab => tab !== page);
     await Promise.all(otherTabs.map(tab => tab.close()));
     await page.goto(PAGE_WITHOUT_APP);
+    await page.unrouteAll();
+    await page.setViewportSize(DESK);
     await page.evaluate(() => {
       localStorage.clear();
       sessionStorage.clear();

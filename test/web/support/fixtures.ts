@@ -14,7 +14,7 @@ export { expect };
 interface TestFixtures {
   /** The real server, emptied for this test. */
   world: RemoteWorld;
-  /** Tests share a window, which halves their time. Set this for an empty cache or other options. */
+  /** Tests share a window, which halves their time. Set this for other options, such as a locale. */
   ownWindow: BrowserContextOptions | undefined;
   browserWindow: BrowserWindow;
   /** Opens a page below /app/ as this person, skipping the sign-in form. */
