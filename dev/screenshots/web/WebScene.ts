@@ -7,7 +7,7 @@ export type DemoServer = Awaited<ReturnType<typeof startDemoServer>>;
 /** The demo's dentist or patient, an account without a role, or a dentist without any data. */
 export type Login = 'dentist' | 'patient' | 'newcomer' | 'newDentist';
 
-interface Stage {
+export interface Stage {
   page: Page;
   /** Each scene is taken in both languages, so it finds things by their strings' keys. */
   t: TFunction;

@@ -6,6 +6,7 @@ import { startNetworkLink } from '../../../test/support/networkLink';
 import { buildWebClient } from '../../../test/web/support/buildWebClient';
 import { saveToken } from '../../../test/web/support/saveToken';
 import { startDemoServer } from '../../demoServer';
+import { daytimeClock } from '../daytimeClock';
 import { findScenes, type ScreenshotOptions } from '../findScenes';
 import { tokenFor } from './tokenFor';
 import type { DemoServer, WebScene } from './WebScene';
@@ -29,7 +30,7 @@ export async function takeWebScreenshots({
   }
   const { webRoot, remove } = await buildWebClient();
   for (const { scenes, language } of runs) {
-    const server = await startDemoServer({ webRoot });
+    const server = await startDemoServer({ webRoot, clock: daytimeClock });
     try {
       for (const scene of scenes) {
         const file = path.join(folder, `${scene.name}.${language}.png`);
@@ -76,6 +77,7 @@ async function takeScene({
   }
 
   try {
+    await page.clock.setSystemTime(daytimeClock.now());
     if (login) {
       const token = await tokenFor(login, page.request, server);
       await page.request.patch('/me/preferences', {

@@ -1,6 +1,5 @@
-import type { WebScene } from '../WebScene';
-
-type Stage = Parameters<Required<WebScene>['arrange']>[0];
+import { failing, loading } from '../trouble';
+import type { Stage, WebScene } from '../WebScene';
 
 // The demo's stories fall on the next few working days, whatever today is.
 const path = 'calendar?view=sevenDays';
@@ -8,6 +7,8 @@ const path = 'calendar?view=sevenDays';
 const loaded = ({ page }: Stage) => page.locator('[aria-busy=false]').waitFor();
 const press = ({ page }: Stage, name: string | RegExp) =>
   page.getByRole('button', { name }).first().click();
+const narrow = ({ page }: Stage) =>
+  page.setViewportSize({ width: 360, height: 740 });
 const request = ({ t }: Stage) =>
   new RegExp(`^Andrei Toma, .*${t('status.requested')}`);
 
@@ -16,6 +17,10 @@ export const scenes: WebScene[] = [
   { name: 'day', path: 'calendar?view=day', arrange: loaded },
   { name: 'seven-days', path: `${path}&cancelled=shown`, arrange: loaded },
   { name: 'empty', path: 'calendar', login: 'newDentist', arrange: loaded },
+  { name: 'narrow', path: 'calendar', arrange: narrow },
+  { name: 'narrow-week', path: 'calendar?view=week', arrange: narrow },
+  { name: 'loading', path, arrange: loading('/calendar', '/appointments') },
+  { name: 'failed', path, arrange: failing('/calendar', '/appointments') },
   {
     name: 'offline',
     path,

@@ -1,6 +1,5 @@
+import { failing, loading } from '../trouble';
 import type { WebScene } from '../WebScene';
-
-const isPatientListCall = (url: URL) => url.pathname === '/patients';
 
 export const scenes: WebScene[] = [
   {
@@ -8,26 +7,8 @@ export const scenes: WebScene[] = [
     path: 'patients',
     arrange: ({ goOffline }) => goOffline(),
   },
-  {
-    name: 'loading',
-    path: 'patients',
-    async arrange({ page, t }) {
-      await page.route(isPatientListCall, () => {});
-      await page.reload();
-      await page.getByRole('heading', { name: t('patients.title') }).waitFor();
-    },
-  },
-  {
-    name: 'failed',
-    path: 'patients',
-    async arrange({ page, t }) {
-      await page.route(isPatientListCall, route =>
-        route.fulfill({ status: 500, json: { code: 'internal' } }),
-      );
-      await page.reload();
-      await page.getByText(t('common.loadFailed')).waitFor();
-    },
-  },
+  { name: 'loading', path: 'patients', arrange: loading('/patients') },
+  { name: 'failed', path: 'patients', arrange: failing('/patients') },
   {
     name: 'crashed',
     path: 'patients',
