@@ -127,6 +127,25 @@ test('a block of two weeks lists the appointments in its way', async ({
   await expectAccessible(page);
 });
 
+test('more than ten appointments in a block’s way are shown on request', async ({
+  page,
+  signIn,
+}) => {
+  for (let hour = 10; hour <= 20; hour += 1) {
+    await walkInVisit(dentist, `2027-01-25 ${hour}:00`);
+  }
+  await signIn(dentist);
+  await page.getByRole('button', { name: 'Block time' }).click();
+  await page.getByLabel('Whole days').check();
+  await dialogButton(page, 'Block time').click();
+  const listed = page.getByRole('dialog').getByRole('listitem');
+  await expect(listed).toHaveCount(10);
+
+  await dialogButton(page, 'Show more').click();
+
+  await expect(listed).toHaveCount(11);
+});
+
 test('removing a block offers its time again', async ({ page, signIn }) => {
   const block = await ok(dentist.post('/blocks', span('2027-01-27 12:00')));
   await signIn(dentist, 'calendar');

@@ -1,4 +1,4 @@
-import { Anchor, Group, List, Switch, TextInput } from '@mantine/core';
+import { Group, Switch, TextInput } from '@mantine/core';
 import { blockEdges, useBlockForm } from '@molaro/client/calendar/useBlockForm';
 import type { TimeDraft } from '@molaro/client/calendar/visitTime';
 import { useErrorText } from '@molaro/client/strings/useErrorText';
@@ -10,7 +10,7 @@ import { FormDialog } from '../common/FormDialog';
 import { SubmitButton } from '../common/SubmitButton';
 import { TimeInput } from '../common/TimeInput';
 import { useToasts } from '../common/useToasts';
-import { Warning } from './Warning';
+import { InTheWayList } from './InTheWayList';
 
 interface Props {
   draft: TimeDraft;
@@ -87,26 +87,7 @@ export function BlockDialog({
           {...form.register('note')}
         />
         {inTheWay && (
-          <Warning>
-            {t('calendar.block.inTheWay')}
-            <List size="sm" listStyleType="none" p={0}>
-              {inTheWay.map(({ id, patientName, period }) => (
-                <List.Item key={id}>
-                  <Anchor
-                    component="button"
-                    type="button"
-                    py="xs"
-                    ta="left"
-                    fw={600}
-                    inherit
-                    onClick={() => onOpenAppointment(id)}
-                  >
-                    {patientName} · {period}
-                  </Anchor>
-                </List.Item>
-              ))}
-            </List>
-          </Warning>
+          <InTheWayList visits={inTheWay} onOpen={onOpenAppointment} />
         )}
         <SubmitButton
           ml="auto"
