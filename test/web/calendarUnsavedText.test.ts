@@ -36,7 +36,11 @@ test('the browser’s Back button asks before it leaves a half-filled form', asy
   const { patient } = await walkInVisit(dentist, '2027-02-01 10:00');
   await signIn(dentist, `patients/${patient.id}`);
   await page.getByRole('link', { name: 'New appointment' }).click();
-  await focusedDialog(page).getByLabel('Reason').pressSequentially('Toothache');
+  await focusedDialog(page).getByLabel('Reason').fill('Toothache');
+  // The router hears of the guard a render later, which no person could outrun.
+  await page.evaluate(() =>
+    scheduler.postTask(() => {}, { priority: 'background' }),
+  );
 
   await page.goBack();
   await dialogButton(page, 'Keep editing').click();
