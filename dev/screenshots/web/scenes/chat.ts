@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { failing, loading } from '../trouble';
 import type { WebScene } from '../WebScene';
 
 const path = 'messages';
@@ -23,6 +24,8 @@ async function send(page: Page, t: TFunction, text: string) {
 }
 
 export const scenes: WebScene[] = [
+  { name: 'loading', path, arrange: loading('/conversations') },
+  { name: 'failed', path, arrange: failing('/conversations') },
   { name: 'list', path },
   { name: 'empty', path, login: 'newDentist' },
   { name: 'thread', path, arrange: ({ page }) => openThread(page) },

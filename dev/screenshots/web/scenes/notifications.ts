@@ -1,9 +1,12 @@
 import { tokenFor } from '../tokenFor';
+import { failing, loading } from '../trouble';
 import type { WebScene } from '../WebScene';
 
 const path = 'notifications';
 
 export const scenes: WebScene[] = [
+  { name: 'loading', path, arrange: loading('/notifications') },
+  { name: 'failed', path, arrange: failing('/notifications') },
   { name: 'list', path },
   { name: 'empty', path, login: 'newDentist' },
   {

@@ -1,4 +1,5 @@
 import type { ParseKeys } from 'i18next';
+import { failing, loading } from '../trouble';
 import type { WebScene } from '../WebScene';
 
 const sections = [
@@ -20,6 +21,16 @@ function clicking(key: ParseKeys): WebScene['arrange'] {
 }
 
 export const scenes: WebScene[] = [
+  {
+    name: 'loading',
+    path: 'settings/visit-types',
+    arrange: loading('/visit-types'),
+  },
+  {
+    name: 'failed',
+    path: 'settings/visit-types',
+    arrange: failing('/visit-types'),
+  },
   ...sections.map(name => ({ name, path: `settings/${name}` })),
   {
     name: 'copy-day',

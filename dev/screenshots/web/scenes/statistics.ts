@@ -1,6 +1,9 @@
+import { failing, loading } from '../trouble';
 import type { WebScene } from '../WebScene';
 
 export const scenes: WebScene[] = [
+  { name: 'loading', path: 'statistics', arrange: loading('/statistics') },
+  { name: 'failed', path: 'statistics', arrange: failing('/statistics') },
   { name: 'chart', path: 'statistics' },
   {
     name: 'year',
