@@ -1,5 +1,4 @@
 import { exitWith } from '@molaro/server/exitWith';
-import { exitWith } from '@molaro/server/exitWith';
 import concurrently from 'concurrently';
 import { setTimeout as pause } from 'node:timers/promises';
 import { ensureDatabase, requireDatabaseServer } from './databases';
